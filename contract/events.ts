@@ -1,0 +1,23 @@
+import type { Me, Outcome, Redemption } from './entities';
+
+// Events are sent after commit, and can be missed: re-read after every (re)connection.
+// The handshake's `auth.token` is an access token or a store key. A bad one gets a
+// `connect_error` whose message is UNAUTHENTICATED. The server closes a socket when its token
+// expires, its sign-in ends or its key is revoked.
+
+export interface MemberEvents {
+  'paytoken.redeemed': (redemption: Redemption) => void;
+  'paytoken.declined': (redemption: Redemption) => void;
+  /** A change that the member's own call did not answer: bank result, money in, refund. */
+  'transaction.updated': (outcome: Outcome) => void;
+  'kyc.updated': (me: Me) => void;
+  'bank.updated': (me: Me) => void;
+  /** Frozen, unfrozen, a temporary PIN, or a new phone number or e-mail address. */
+  'account.updated': (me: Me) => void;
+  'terms.updated': () => void;
+}
+
+export interface StoreEvents {
+  /** The store has a new payment or refund: re-read the day. */
+  'payments.updated': () => void;
+}

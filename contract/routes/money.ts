@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { outcome, recipient, store, transaction, transactionType } from '../entities';
+import * as field from '../fields';
+import { clientTxIdParams, page, pageQuery, type Route } from './route';
+
+const moneyBody = z.object({ clientTxId: field.clientTxId });
+const amountBody = moneyBody.extend({ amount: field.amount });
+
+export const resolvedCode = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('store'),
+    store,
+    amount: z.int().optional().describe('A fixed amount in the code, which the payer cannot edit'),
+    couponAvailable: z.int().describe('The coupon value that the member can spend here'),
+  }),
+  recipient.extend({ kind: z.literal('member') }),
+]);
+export type ResolvedCode = z.infer<typeof resolvedCode>;
+
+export const payToken = z.object({
+  token: z.string(),
+  expiresAt: field.instant,
+  serverTime: field.instant,
+});
+export type PayToken = z.infer<typeof payToken>;
+
+export const moneyRoutes = {
+  resolveCode: {
+    method: 'POST',
+    path: '/codes/resolve',
+    access: 'member',
+    summary: 'Say whose code was scanned or typed',
+    body: z.object({ code: z.string() }),
+    answer: resolvedCode,
+  },
+  lookUpMember: {
+    method: 'GET',
+    path: '/members/:memberNo',
+    access: 'member',
+    summary: "A recipient's masked name",
+    params: z.object({ memberNo: field.memberNo }),
+    answer: recipient,
+  },
+  charge: {
+    method: 'POST',
+    path: '/charge',
+    access: 'member',
+    summary: 'Charge from the linked account. Pending until the bank answers',
+    body: amountBody,
+    answer: outcome,
+  },
+  pay: {
+    method: 'POST',
+    path: '/payments',
+    access: 'member',
+    summary: 'Pay a store, with couponAmount of the price coming from coupons',
+    body: amountBody
+      .extend({ storeCode: field.storeCode, couponAmount: z.int().min(0).default(0) })
+      .refine(({ amount, couponAmount }) => couponAmount <= amount, {
+        path: ['couponAmount'],
+        message: 'Must not be more than the amount',
+      }),
+    answer: outcome,
+  },
+  transfer: {
+    method: 'POST',
+    path: '/transfers',
+    access: 'member',
+    summary: 'Send money to another member',
+    body: amountBody.extend({ memberNo: field.memberNo, message: field.message.default('') }),
+    answer: outcome,
+  },
+  returnMoney: {
+    method: 'POST',
+    path: '/returns',
+    access: 'member',
+    summary: 'Return money to the linked account. Debits at once, pending until the bank answers',
+    body: amountBody,
+    answer: outcome,
+  },
+  buyCoupons: {
+    method: 'POST',
+    path: '/coupon-purchases',
+    access: 'member',
+    summary: 'Buy coupons with the balance',
+    body: moneyBody.extend({ offerId: field.id, quantity: field.quantity }),
+    answer: outcome,
+  },
+  issuePayToken: {
+    method: 'POST',
+    path: '/pay-tokens',
+    access: 'member',
+    summary: 'Make a one-time code for a store to scan. Its payment takes this clientTxId',
+    body: moneyBody.extend({ useCoupons: z.boolean().default(true) }),
+    answer: payToken,
+  },
+  transaction: {
+    method: 'GET',
+    path: '/transactions/:clientTxId',
+    access: 'member',
+    summary: "The outcome of a clientTxId, or a transaction by id. NOT_FOUND means 'not yet'",
+    params: clientTxIdParams,
+    answer: outcome,
+  },
+  abandon: {
+    method: 'POST',
+    path: '/transactions/:clientTxId/abandon',
+    access: 'member',
+    summary: 'Answer with the outcome if there is one; otherwise block the late request',
+    params: clientTxIdParams,
+    answer: outcome,
+  },
+  history: {
+    method: 'GET',
+    path: '/transactions',
+    access: 'member',
+    summary: 'History, newest first. Without a type, everything but coupon_use',
+    query: pageQuery.extend({
+      type: z
+        .string()
+        .transform((types) => types.split(','))
+        .pipe(z.array(transactionType))
+        .optional()
+        .describe('One type, or several with commas between them'),
+    }),
+    answer: page(transaction),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,47 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const tests = ['tests/**', '**/*.test.*'];
+
+export default defineConfig(
+  globalIgnores(['dist', '.cache', '.data', 'android', 'ios', 'test-results']),
+  js.configs.recommended,
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['{contract,src,server,till,web,bench}/**/*.{ts,tsx}'],
+    ignores: tests,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['{src,till,web}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{src,contract}/**'],
+    ignores: [...tests, '**/*.web.*'],
+    // The phone's engine differs from Node's and the browser's in these.
+    rules: { 'no-restricted-globals': ['error', 'Intl', 'TextDecoder'] },
+  },
+  { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: tests,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      '@typescript-eslint/no-explicit-any': 'off',
+    },
+  },
+  { rules: { eqeqeq: 'error' } },
+);
