@@ -1,0 +1,24 @@
+const shippedUncompiled = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'mobx[^/]*',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  moduleNameMapper: { '^#contract/(.*)$': '<rootDir>/contract/$1.ts' },
+  setupFilesAfterEnv: ['<rootDir>/tests/jest/setup.ts'],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${shippedUncompiled.join('|')})/)`],
+  cacheDirectory: '<rootDir>/.cache/jest',
+});
+
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2 };

@@ -1,0 +1,4 @@
+export { CodeScanner } from './CodeScanner';
+export { PhotoCamera } from './PhotoCamera';
+export type { CameraAccess, Photo, PhotoCameraHandle } from './types';
+export { useCameraAccess } from './useCameraAccess';

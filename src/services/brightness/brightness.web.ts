@@ -1,0 +1,7 @@
+import type { Brightness } from './types';
+
+/** A page cannot set the screen's brightness. */
+export const brightness: Brightness = {
+  maximise: () => Promise.resolve(),
+  restore: () => Promise.resolve(),
+};
