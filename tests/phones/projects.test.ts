@@ -1,0 +1,81 @@
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+
+const read = (file) => readFileSync(file, 'utf8');
+const { name: componentName } = JSON.parse(read('app.json'));
+const { version } = JSON.parse(read('package.json'));
+
+describe('the Android project', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const gradle = read('android/app/build.gradle');
+
+  test("starts the app's component, at the package's version", () => {
+    const activity = read('android/app/src/main/java/jp/example/qrpay/MainActivity.kt');
+    expect(activity).toContain(`getMainComponentName(): String = "${componentName}"`);
+    expect(gradle).toContain(`versionName "${version}"`);
+  });
+
+  test('asks for the network and the camera, and nothing else', () => {
+    expect(manifest.match(/(?<=android\.permission\.)\w+/g)).toEqual(['INTERNET', 'CAMERA']);
+  });
+
+  test('keeps its data out of backups and copies to a new phone', () => {
+    expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
+    expect(rules).toMatch(/<cloud-backup>\s*<exclude domain="root"/);
+    expect(rules).toMatch(/<device-transfer>\s*<exclude domain="root"/);
+    expect(rules).not.toContain('<include');
+  });
+
+  test('gives a release neither plain HTTP nor the debug key', () => {
+    // React Native's Gradle plugin fills this placeholder with false in a release.
+    expect(manifest).toContain('android:usesCleartextTraffic="${usesCleartextTraffic}"');
+    expect(gradle).toContain('!serverUrl.startsWith("https://")');
+    expect(gradle).not.toMatch(/signingConfigs\.debug|debug\.keystore/);
+  });
+});
+
+describe('the iOS project', () => {
+  const info = read('ios/QrPay/Info.plist');
+  const project = read('ios/QrPay.xcodeproj/project.pbxproj');
+
+  test("starts the app's component, at the package's version", () => {
+    expect(read('ios/QrPay/AppDelegate.swift')).toContain(`withModuleName: "${componentName}"`);
+    expect(project.match(/(?<=MARKETING_VERSION = )[\d.]+/g)).toEqual([version, version]);
+  });
+
+  test.each([
+    ['ja', 'カメラ'],
+    ['en', 'camera'],
+  ])('explains its one permission in %s', (language, camera) => {
+    expect(info.match(/NS\w+UsageDescription/g)).toEqual(['NSCameraUsageDescription']);
+    const strings = `QrPay/${language}.lproj/InfoPlist.strings`;
+    expect(project).toContain(`path = ${strings};`);
+    expect(read(`ios/${strings}`)).toMatch(RegExp(`"NSCameraUsageDescription" = ".*${camera}`));
+  });
+
+  test('registers the icon font', () => {
+    expect(info).toMatch(/UIAppFonts<\/key>\s*<array>\s*<string>MaterialDesignIcons\.ttf/);
+  });
+
+  test('needs the iOS version that the barcode scanner needs', () => {
+    const podspec = read(
+      'node_modules/react-native-vision-camera-barcode-scanner/VisionCameraBarcodeScanner.podspec',
+    );
+    const [, needed] = /:ios => ([\d.]+)/.exec(podspec);
+    expect(read('ios/Podfile')).toContain(`platform :ios, '${needed}'`);
+    expect(new Set(project.match(/(?<=DEPLOYMENT_TARGET = )[\d.]+/g))).toEqual(new Set([needed]));
+  });
+
+  test.each([
+    ['Debug', 'http://localhost:3000', 0],
+    ['Release', 'http://wallet.example', 1],
+    ['Release', '', 1],
+  ])('a %s build for "%s" exits with %i', (CONFIGURATION, QRPAY_SERVER_URL, status) => {
+    expect(project).toContain('require-https.sh');
+    const phase = spawnSync('ios/require-https.sh', { env: { CONFIGURATION, QRPAY_SERVER_URL } });
+    expect(phase.status).toBe(status);
+  });
+});
