@@ -1,0 +1,40 @@
+create or replace function current_terms(p_now timestamptz) returns setof terms language sql stable as $$
+  select * from terms where published_at <= p_now order by published_at desc, version desc limit 1
+$$;
+
+create or replace function accept_terms(p_member_id uuid, p_version text) returns void
+language plpgsql as $$
+declare
+  v_now timestamptz := region_now();
+begin
+  if p_version is distinct from (select version from current_terms(v_now)) then
+    perform refuse(refusal('INVALID_REQUEST', 'terms_outdated') || jsonb_build_object(
+      'fields', jsonb_build_object('version', 'Must be the version that GET /terms gives')
+    ));
+  end if;
+  perform lock_wallet(p_member_id);
+  update members set terms_version_accepted = p_version, terms_accepted_at = v_now where id = p_member_id;
+  perform update_onboarding_state(p_member_id);
+end $$;
+
+create or replace function announce_terms() returns trigger language plpgsql security definer
+set search_path = public, pg_temp as $$
+begin
+  perform announce('terms.updated', null);
+  return null;
+end $$;
+
+create or replace trigger announce_terms after insert or update or delete on terms
+execute function announce_terms();
+
+create or replace function guard_accepted_terms() returns trigger language plpgsql security definer
+set search_path = public, pg_temp as $$
+begin
+  if exists (select from members where terms_version_accepted = old.version) then
+    raise check_violation using message = 'Members have accepted these terms; publish a new version instead';
+  end if;
+  return new;
+end $$;
+
+create or replace trigger guard_accepted_terms before update on terms
+for each row execute function guard_accepted_terms();

@@ -1,0 +1,98 @@
+create or replace function require_nothing_pending(p_wallet wallets) returns void language sql as $$
+  select refuse(refusal('ACCOUNT_NOT_SETTLED', 'pending')) where p_wallet.pending_amount > 0
+$$;
+
+create or replace function drop_pending_link(p_member_id uuid) returns void language sql as $$
+  update bank_accounts
+  set status = 'failed', failure_reason = 'replaced', sealed_account_number = null, auth_url = null
+  where member_id = p_member_id and status = 'pending'
+$$;
+
+-- The holder's name for a new link, which only an approved identity gives.
+create or replace function verified_kana_name(p_member_id uuid) returns text language plpgsql as $$
+declare
+  v_member members := require_member(p_member_id);
+begin
+  if v_member.frozen or v_member.onboarding_state <> 'bank' then
+    perform refuse(inactive_refusal(v_member));
+  end if;
+  return (select kana_name from identities where member_id = p_member_id);
+end $$;
+
+-- The old account stays until this one is verified.
+create or replace function start_bank_link(
+  p_member_id uuid, p_institution_code text, p_branch_code text, p_account_type text,
+  p_last4 text, p_sealed_number bytea, p_pin_was_checked boolean
+) returns uuid language plpgsql as $$
+declare
+  v_wallet wallets := lock_wallet(p_member_id);
+  v_holder_name text := verified_kana_name(p_member_id);
+  v_link_id uuid;
+begin
+  if not p_pin_was_checked
+     and exists (select from bank_accounts where member_id = p_member_id and status = 'verified') then
+    perform refuse(refusal('PIN_REQUIRED'));
+  end if;
+  perform require_nothing_pending(v_wallet);
+  perform refuse(count_try('bank links ' || p_member_id, limits.bank_links_per_member()));
+  perform drop_pending_link(p_member_id);
+
+  insert into bank_accounts (
+    member_id, institution_code, branch_code, account_type, account_number_last4,
+    sealed_account_number, holder_name, created_at
+  )
+  values (
+    p_member_id, p_institution_code, p_branch_code, p_account_type, p_last4,
+    p_sealed_number, v_holder_name, region_now()
+  )
+  returning id into v_link_id;
+  return v_link_id;
+end $$;
+
+-- Applies the gateway's answer to a link that is still pending; any other is left as it is.
+create or replace function apply_link_answer(
+  p_link_id uuid, p_status text, p_auth_url text, p_gateway_ref text, p_fingerprint text
+) returns void language plpgsql as $$
+declare
+  v_member_id uuid := (select member_id from bank_accounts where id = p_link_id);
+begin
+  if v_member_id is null then
+    return;
+  end if;
+  perform lock_wallet(v_member_id);
+
+  update bank_accounts set sealed_account_number = null, auth_url = p_auth_url
+  where id = p_link_id and status = 'pending';
+  if not found then
+    return;
+  end if;
+
+  if p_status = 'failed' then
+    update bank_accounts set status = 'failed', failure_reason = 'refused' where id = p_link_id;
+  elsif p_status = 'verified' then
+    begin
+      update bank_accounts set status = 'removed' where member_id = v_member_id and status = 'verified';
+      update bank_accounts
+      set status = 'verified', gateway_ref = p_gateway_ref, fingerprint = p_fingerprint
+      where id = p_link_id;
+    exception when unique_violation then
+      update bank_accounts set status = 'failed', failure_reason = 'already_linked' where id = p_link_id;
+    end;
+  end if;
+
+  perform update_onboarding_state(v_member_id);
+  perform announce('bank.updated', v_member_id);
+end $$;
+
+create or replace function unlink_bank_account(p_member_id uuid) returns void language sql as $$
+  select require_nothing_pending(lock_wallet(p_member_id));
+  select drop_pending_link(p_member_id);
+  update bank_accounts set status = 'removed' where member_id = p_member_id and status = 'verified';
+  select update_onboarding_state(p_member_id);
+$$;
+
+create or replace function remove_bank_account(p_member_id uuid) returns void language sql as $$
+  select lock_wallet(p_member_id);
+  select require_not_frozen(p_member_id);
+  select unlink_bank_account(p_member_id);
+$$;

@@ -1,0 +1,18 @@
+-- The server's clock, which a sandbox can move forward. Sign-ins and rate limits use the real one.
+create or replace function region_now() returns timestamptz language plpgsql as $$
+begin
+  return clock_timestamp() + (select clock_offset from region where is_only_row);
+end $$;
+
+-- Japan has no daylight saving time.
+create or replace function japan_day(p_at timestamptz) returns date language sql immutable as $$
+  select (p_at at time zone interval '9 hours')::date
+$$;
+
+create or replace function japan_day_start(p_day date) returns timestamptz language sql immutable as $$
+  select p_day::timestamp at time zone interval '9 hours'
+$$;
+
+create or replace function iso_instant(p_at timestamptz) returns text language sql stable as $$
+  select to_char(p_at at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+$$;

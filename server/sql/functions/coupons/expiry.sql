@@ -1,0 +1,26 @@
+create or replace function lapsed_coupons(p_today date) returns setof held_coupons language sql stable as $$
+  select coupon.*
+  from held_coupons coupon join coupon_offers offer on offer.id = coupon.offer_id
+  where offer.use_end < p_today and coupon.remaining_value > 0
+$$;
+
+-- The wallets are locked.
+create or replace function expire_coupons_of(p_member_ids uuid[], p_now timestamptz) returns void
+language plpgsql as $$
+begin
+  perform post_entries(array(
+    select row(null, 'coupon', id, 'expired', offer_id, remaining_value)::ledger_move
+    from lapsed_coupons(japan_day(p_now)) where member_id = any (p_member_ids)
+  ), p_now);
+end $$;
+
+-- Books expired value for a few members at a time, so that nobody's wallet is held for long.
+-- Gives how many it got to: call it again, in a new transaction, until that is 0.
+create or replace function expire_some_coupons() returns integer language plpgsql as $$
+declare
+  v_today date := japan_day(region_now());
+  v_locked uuid[] := try_lock_wallets(array(select member_id from lapsed_coupons(v_today) limit 2000));
+begin
+  perform expire_coupons_of(v_locked, begin_booking());
+  return cardinality(v_locked);
+end $$;

@@ -1,0 +1,59 @@
+-- The one payment procedure, for scanned stickers and presented codes alike. Each order is by a
+-- different member, whose wallet is locked. Gives the decisions in order.
+create or replace function book_payments(
+  p_method payment_method, p_orders payment_order[], p_now timestamptz
+) returns decision[] language plpgsql as $$
+declare
+  v_today date := japan_day(p_now);
+  v_id_prefix bytea := id_prefix(p_now);
+  v_decisions decision[];
+  v_moves ledger_move[];
+  v_with_coupons transactions[];
+  v_store_ids uuid[];
+begin
+  with priced as materialized (
+    select ordered.*, wallet, store.active,
+           case when ordered.coupon_amount = 0 then 0 else (
+             select coalesce(sum(remaining_value), 0)::integer
+             from usable_coupons(ordered.member_id, ordered.store_id, v_today)
+           ) end as available
+    from unnest(p_orders) ordered
+    left join wallets wallet on wallet.member_id = ordered.member_id
+    left join stores store on store.id = ordered.store_id
+  ),
+  judged as materialized (
+    select new_id(v_id_prefix) as id, member_id, client_tx_id, store_id, amount, share,
+           received_part_of(wallet, amount - share) as received_part,
+           case
+             when refusal is not null then refusal
+             when active is null then refusal('UNKNOWN_STORE')
+             when not active then refusal('STORE_INACTIVE')
+             when share > available
+               then refusal('COUPON_UNAVAILABLE') || jsonb_build_object('remaining', available)
+             when amount - share > balance_of(wallet) then refusal('INSUFFICIENT_BALANCE')
+           end as refusal
+    from priced, lateral (select coalesce(coupon_amount, least(available, amount))) _ (share)
+  ),
+  paid as (
+    insert into transactions as payment (
+      id, created_at, member_id, type, status, amount, coupon_amount, received_part,
+      method, store_id, client_tx_id
+    )
+    select id, p_now, member_id, 'payment', 'completed', amount, share, received_part,
+           p_method, store_id, client_tx_id
+    from judged where refusal is null
+    returning payment
+  )
+  select array(select case when refusal is null then accepted(id) else refused(refusal) end from judged),
+         array(select unnest(cash_moves(payment, 'store', (payment).store_id)) from paid),
+         array(select payment from paid where (payment).coupon_amount > 0),
+         array(select distinct (payment).store_id from paid)
+  into v_decisions, v_moves, v_with_coupons, v_store_ids;
+
+  if v_with_coupons <> '{}' then
+    v_moves := v_moves || draw_coupons(v_with_coupons, p_now);
+  end if;
+  perform post_entries(v_moves, p_now);
+  perform announce_all('payments.updated', v_store_ids);
+  return v_decisions;
+end $$;

@@ -1,0 +1,67 @@
+-- The token's request stays without an outcome until a store redeems it or it is abandoned.
+create or replace function issue_pay_token(
+  p_member_id uuid, p_client_tx_id text, p_use_coupons boolean, p_now timestamptz
+) returns decision language plpgsql as $$
+begin
+  -- A member has one live token, and only the newest can be it.
+  update requests set refusal = refusal('TOKEN_EXPIRED')
+  where caller_id = p_member_id and transaction_id is null and refusal is null
+    and client_tx_id = (
+      select client_tx_id from pay_tokens where member_id = p_member_id order by expires_at desc limit 1
+    );
+
+  loop
+    insert into pay_tokens (token, member_id, sign_in_id, client_tx_id, use_coupons, expires_at)
+    select (select pay_token_prefix from region where is_only_row) || random_digits(8) || random_digits(8),
+           id, sign_in_id, p_client_tx_id, p_use_coupons,
+           p_now + make_interval(secs => limits.pay_token_seconds())
+    from members where id = p_member_id
+    on conflict (token) do nothing;
+    exit when found;
+  end loop;
+  return accepted(null);
+end $$;
+
+create or replace function pay_token_of(p_member_id uuid, p_client_tx_id text)
+returns setof pay_tokens language sql stable as $$
+  select * from pay_tokens
+  where member_id = p_member_id and client_tx_id = p_client_tx_id
+  order by expires_at desc limit 1
+$$;
+
+create or replace function pay_token_answer(p_member_id uuid, p_client_tx_id text, p_now timestamptz)
+returns json language plpgsql stable as $$
+begin
+  return (
+    select json_build_object(
+      'token', token, 'expiresAt', iso_instant(expires_at), 'serverTime', iso_instant(p_now)
+    )
+    from pay_token_of(p_member_id, p_client_tx_id)
+  );
+end $$;
+
+-- Which store asked for how much, when the refused request is a pay token that was declined.
+create or replace function declined_fields(p_request requests) returns jsonb language sql stable as $$
+  select coalesce((
+    select jsonb_build_object('amount', token.amount, 'storeId', store.id, 'storeName', store.name)
+    from pay_token_of(p_request.caller_id, p_request.client_tx_id) token
+    join stores store on store.id = token.store_id
+    where p_request.kind = 'pay_token'
+  ), '{}')
+$$;
+
+create or replace function redemption_of(p_token text) returns json language plpgsql stable as $$
+begin
+  return (
+    select json_build_object(
+      'token', token.token,
+      'transactionId', outcome -> 'transaction' -> 'id',
+      'storeName', outcome -> 'transaction' -> 'storeName',
+      'amount', token.amount,
+      'transaction', outcome -> 'transaction',
+      'wallet', outcome -> 'wallet'
+    )
+    from pay_tokens token, member_outcome(token.member_id, token.client_tx_id) outcome
+    where token.token = p_token
+  );
+end $$;

@@ -1,0 +1,64 @@
+-- Only tokens that were never issued count: a customer's stale code is not a guess.
+create or replace function count_wrong_token(p_store_id uuid) returns jsonb language sql as $$
+  select count_try('wrong tokens ' || p_store_id, limits.wrong_tokens_per_store())
+$$;
+
+create or replace function spent_wrong_tokens(p_store_id uuid) returns table (refusal jsonb)
+language sql stable as $$
+  select * from spent_allowance('wrong tokens ' || p_store_id::text, limits.wrong_tokens_per_store())
+$$;
+
+-- Pays with each live token, and gives its member's request the same outcome as the store's.
+-- A declined token is used up too. Gives the decisions in order.
+create or replace function redeem_pay_tokens(
+  p_requests money_request[], p_locked uuid[], p_now timestamptz
+) returns decision[] language plpgsql as $$
+declare
+  v_orders payment_order[];
+  v_live_tokens text[];
+  v_decisions decision[];
+  v_member_ids uuid[];
+begin
+  select array_agg(row(
+           token.member_id, token.client_tx_id, request.caller_id, (request.body -> 'amount')::integer,
+           case when not token.use_coupons then 0 end,
+           case when is_live then inactive_refusal(member) else refusal('TOKEN_EXPIRED') end
+         )::payment_order),
+         array_agg(case when is_live then token.token end)
+  into v_orders, v_live_tokens
+  from unnest(p_requests) request
+  left join pay_tokens token on token.token = request.body ->> 'token' and token.member_id = any (p_locked)
+  left join members member on member.id = token.member_id
+  left join requests issued on (issued.caller_id, issued.client_tx_id) = (token.member_id, token.client_tx_id),
+  lateral (
+    select p_now < token.expires_at
+      and token.sign_in_id = member.sign_in_id
+      and issued.transaction_id is null and issued.refusal is null
+  ) _ (is_live);
+
+  v_decisions := book_payments('present', v_orders, p_now);
+
+  with redeemed as materialized (
+    select *
+    from unnest(v_live_tokens, v_orders, v_decisions) item (
+      token, member_id, client_tx_id, store_id, amount, coupon_amount, barred, transaction_id, refusal
+    )
+    where token is not null
+  ),
+  tokens_used as (
+    update pay_tokens
+    set used_at = p_now, store_id = redeemed.store_id, amount = redeemed.amount
+    from redeemed where pay_tokens.token = redeemed.token
+  ),
+  requests_answered as (
+    update requests
+    set transaction_id = redeemed.transaction_id, refusal = redeemed.refusal
+    from redeemed
+    where (requests.caller_id, requests.client_tx_id) = (redeemed.member_id, redeemed.client_tx_id)
+  )
+  select array_agg(member_id), array_agg(token) into v_member_ids, v_live_tokens from redeemed;
+  perform announce_all('paytoken.used', v_member_ids, v_live_tokens);
+
+  -- A store learns that a customer cannot pay, and not why the account is stopped.
+  return array(select row(transaction_id, refusal - 'reason')::decision from unnest(v_decisions));
+end $$;

@@ -1,0 +1,38 @@
+-- {transaction, wallet} for a clientTxId or a transaction's id; null while there is no outcome.
+create or replace function member_outcome(p_member_id uuid, p_id text) returns json
+language plpgsql stable as $$
+declare
+  v_request requests;
+begin
+  select * into v_request from requests where caller_id = p_member_id and client_tx_id = p_id;
+
+  if v_request.refusal is not null then
+    return json_build_object(
+      'transaction', jsonb_populate_record(
+        null::api.transactions,
+        refused_fields(v_request)
+          || jsonb_build_object('userId', p_member_id)
+          || declined_fields(v_request)
+      ),
+      'wallet', (select wallet from api.wallets wallet where "userId" = p_member_id)
+    );
+  end if;
+
+  if not found and p_id ~* '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' then
+    v_request.transaction_id := p_id::uuid;
+  end if;
+  return (
+    select outcome from api.outcomes
+    where transaction_id = v_request.transaction_id and member_id = p_member_id
+  );
+end $$;
+
+create or replace function abandon_member_request(p_member_id uuid, p_client_tx_id text)
+returns json language plpgsql as $$
+begin
+  perform lock_wallet(p_member_id);
+  if member_outcome(p_member_id, p_client_tx_id) is null then
+    perform abandon_request(p_member_id, p_client_tx_id);
+  end if;
+  return member_outcome(p_member_id, p_client_tx_id);
+end $$;

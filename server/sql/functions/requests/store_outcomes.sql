@@ -1,0 +1,30 @@
+create or replace function booked_store_outcome(p_transaction_id uuid, p_client_tx_id text)
+returns table (outcome json) language sql stable as $$
+  select json_build_object('transaction', payment)
+  from (
+    select shown.*, p_client_tx_id as "clientTxId" from api.store_payments shown where id = p_transaction_id
+  ) payment
+$$;
+
+-- {transaction} for a store's clientTxId; null while there is no outcome.
+create or replace function store_outcome(p_store_id uuid, p_client_tx_id text) returns json
+language sql stable as $$
+  select case
+    when refusal is null then (select outcome from booked_store_outcome(transaction_id, client_tx_id))
+    else json_build_object(
+      'transaction',
+      to_jsonb(jsonb_populate_record(null::api.store_payments, '{}'))
+        || refused_fields(request)
+        || jsonb_build_object('storeId', p_store_id)
+    )
+  end
+  from requests request
+  where caller_id = p_store_id and client_tx_id = p_client_tx_id
+$$;
+
+create or replace function abandon_store_request(p_store_id uuid, p_client_tx_id text)
+returns json language sql as $$
+  select pg_advisory_xact_lock(store_request_lock(p_store_id, p_client_tx_id));
+  select abandon_request(p_store_id, p_client_tx_id);
+  select store_outcome(p_store_id, p_client_tx_id);
+$$;

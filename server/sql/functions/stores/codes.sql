@@ -1,0 +1,48 @@
+-- A code is the same code at any width or case, and with any spaces, hyphens or commas.
+create or replace function store_code_key(p_code text) returns text language sql immutable as $$
+  select case
+    when p_code ~ '^[0-9]+$' then p_code
+    else upper(regexp_replace(normalize(p_code, nfkc), '[\s,‐-―−ー-]', '', 'g'))
+  end
+$$;
+
+-- Luhn's, which catches one mistyped digit and nearly any two swapped.
+create or replace function check_digit(p_digits text) returns text language sql immutable as $$
+  select ((10 - sum(case when place % 2 = 1 then digit * 2 % 10 + digit / 5 else digit end) % 10) % 10)::text
+  from unnest(string_to_array(reverse(p_digits), null)::integer[]) with ordinality _ (digit, place)
+$$;
+
+-- Never starts with 0, which a spreadsheet would drop.
+create or replace function new_store_code() returns text language plpgsql as $$
+declare
+  v_code text;
+begin
+  loop
+    v_code := random_digits(9);
+    v_code := v_code || check_digit(v_code);
+    exit when v_code not like '0%' and not exists (select from stores where code_key = v_code);
+  end loop;
+  return v_code;
+end $$;
+
+-- The store behind a sticker, by its code or its JPQR shop id.
+create or replace function resolve_store(p_member_id uuid, p_code text, p_jpqr_id text) returns json
+language plpgsql as $$
+declare
+  v_today date := japan_day(region_now());
+  v_store api.stores;
+begin
+  select * into v_store from api.stores
+  where id = (select id from stores where code_key = store_code_key(p_code) or jpqr_id = p_jpqr_id);
+  if not found then
+    perform refuse(refusal('UNKNOWN_STORE'));
+  elsif not v_store.active then
+    perform refuse(refusal('STORE_INACTIVE'));
+  end if;
+
+  return json_build_object(
+    'store', v_store,
+    'couponAvailable',
+    (select coalesce(sum(remaining_value), 0) from usable_coupons(p_member_id, v_store.id, v_today))
+  );
+end $$;

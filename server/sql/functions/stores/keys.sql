@@ -1,0 +1,30 @@
+create or replace function store_key_hash(p_key text) returns bytea language sql stable as $$
+  select sha256(convert_to(p_key, 'UTF8'))
+$$;
+
+create or replace function live_store_key(p_key text) returns setof store_keys language sql stable as $$
+  select * from store_keys where key_hash = store_key_hash(p_key) and revoked_at is null
+$$;
+
+-- Gives the key, this once: only its hash is kept.
+create or replace function issue_store_key(p_store_id uuid, p_label text) returns text
+language plpgsql as $$
+declare
+  v_key text := 'qrs_' || replace(gen_random_uuid()::text || gen_random_uuid(), '-', '');
+begin
+  insert into store_keys (store_id, key_hash, label)
+  select id, store_key_hash(v_key), p_label from stores where id = p_store_id;
+  if not found then
+    perform refuse(refusal('UNKNOWN_STORE'), 'There is no such store');
+  end if;
+  return v_key;
+end $$;
+
+create or replace function revoke_store_key(p_key_id uuid) returns void language plpgsql as $$
+begin
+  update store_keys set revoked_at = now() where id = p_key_id and revoked_at is null;
+  if not found then
+    perform refuse(refusal('NOT_FOUND'), 'There is no such key, or it is revoked already');
+  end if;
+  perform announce('access.ended', p_key_id);
+end $$;

@@ -1,0 +1,42 @@
+create or replace function member_with_number(p_member_no text) returns uuid language plpgsql stable as $$
+begin
+  return (select id from members where member_no = p_member_no);
+end $$;
+
+-- Someone who cannot receive money looks the same as nobody.
+create or replace function recipient_with_number(p_member_no text) returns uuid
+language plpgsql stable as $$
+begin
+  return (select id from members member where member_no = p_member_no and inactive_refusal(member) is null);
+end $$;
+
+-- 山田 太郎 becomes 山＊＊ 太＊＊. A given name of one character is hidden whole.
+create or replace function masked_name(p_full_name text) returns text language sql immutable as $$
+  select regexp_replace(regexp_replace(p_full_name, '(^| )[^ ]$', '\1＊'), '([^ ])[^ ]*', '\1＊＊', 'g')
+$$;
+
+create or replace function count_look_up(p_member_id uuid) returns jsonb language sql as $$
+  select count_try('look-ups ' || p_member_id, limits.look_ups_per_member())
+$$;
+
+create or replace function spent_look_ups(p_member_id uuid) returns table (refusal jsonb)
+language sql stable as $$
+  select * from spent_allowance('look-ups ' || p_member_id::text, limits.look_ups_per_member())
+$$;
+
+-- Null for nobody, rather than an exception, which would undo the count.
+create or replace function look_up_recipient(p_member_id uuid, p_member_no text) returns json
+language sql as $$
+  select refuse(inactive_refusal(member)) from members member where id = p_member_id;
+  select refuse(count_look_up(p_member_id));
+
+  select json_build_object(
+    'memberNo', p_member_no,
+    'maskedName', masked_name(full_name),
+    'isFirstTransfer', not exists (
+      select from transactions
+      where member_id = p_member_id and type = 'transfer_out' and counterparty_id = recipient.member_id
+    )
+  )
+  from identities recipient where member_id = recipient_with_number(p_member_no);
+$$;

@@ -1,0 +1,34 @@
+create or replace view api.users as
+select member.id,
+       member.member_no as "memberNo",
+       member.phone,
+       member.email,
+       member.onboarding_state as "onboardingState",
+       member.terms_version_accepted as "termsVersionAccepted",
+       pin.member_id is not null as "hasPin",
+       pin.temporary_until is not null as "mustChangePin",
+       member.frozen,
+       iso_instant(member.created_at) as "createdAt"
+from members member left join pins pin on pin.member_id = member.id;
+
+create or replace view api.identities as
+select member.id as "userId",
+       identity.full_name as "fullName",
+       identity.kana_name as "kanaName",
+       identity.birth_date as "birthDate",
+       coalesce(identity.kyc_status, 'none') as "kycStatus",
+       identity.reject_reason as "rejectReason"
+from members member left join identities identity on identity.member_id = member.id;
+
+create or replace view api.bank_accounts as
+select id,
+       member_id as "userId",
+       institution_code as "institutionCode",
+       branch_code as "branchCode",
+       account_type as "accountType",
+       account_number_last4 as "accountNumberLast4",
+       holder_name as "holderName",
+       status,
+       auth_url as "authUrl",
+       failure_reason as "failureReason"
+from bank_accounts;

@@ -1,0 +1,65 @@
+create or replace view api.wallets as
+select member_id as "userId",
+       balance_charged as "balanceCharged",
+       balance_received as "balanceReceived",
+       balance_of(wallet) as "balanceTotal",
+       balance_of(wallet) as returnable,
+       pending_amount as "pendingAmount",
+       headroom_of(wallet) as headroom,
+       version,
+       iso_instant(updated_at) as "updatedAt"
+from wallets wallet;
+
+create or replace view api.transactions as
+select id,
+       client_tx_id as "clientTxId",
+       member_id as "userId",
+       type,
+       amount,
+       coupon_amount as "couponAmount",
+       status,
+       case when type in ('charge', 'return') and status in ('failed', 'reversed')
+         then 'BANK_REFUSED'
+       end as "failureCode",
+       null::jsonb as refusal,
+       receipt_no(coalesce(payment_id, id)) as "receiptNo",
+       store_id as "storeId",
+       case when store_id is not null
+         then (select name from stores where id = booked.store_id)
+       end as "storeName",
+       counterparty_id as "counterpartyId",
+       case when counterparty_id is not null
+         then (select masked_name(full_name) from identities where member_id = booked.counterparty_id)
+       end as "counterpartyName",
+       coupon_id as "couponId",
+       case when coupon_id is not null then (
+         select title from coupon_offers
+         where id = (select offer_id from held_coupons where id = booked.coupon_id)
+       ) end as "couponTitle",
+       payment_id as "paymentId",
+       message,
+       iso_instant(created_at) as "createdAt",
+       iso_instant(reversed_at) as "reversedAt"
+from transactions booked;
+
+create or replace view api.outcomes as
+select transaction.id as transaction_id,
+       transaction."userId" as member_id,
+       json_build_object('transaction', transaction, 'wallet', wallet) as outcome
+from api.transactions transaction join api.wallets wallet using ("userId");
+
+-- Nothing about the payer: not even the clientTxId, which the payer chose.
+create or replace view api.store_payments as
+select id,
+       type,
+       amount,
+       coupon_amount as "couponAmount",
+       status,
+       null::text as "failureCode",
+       null::jsonb as refusal,
+       receipt_no(id) as "receiptNo",
+       store_id as "storeId",
+       method,
+       iso_instant(created_at) as "createdAt",
+       iso_instant(reversed_at) as "reversedAt"
+from transactions;
