@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import MaskInput, { formatWithMask } from 'react-native-mask-input';
+import { useFittedSize } from './Amount';
+import { amountMask } from './masks';
+import { Text } from './Text';
+import { FieldError } from './TextField';
+import { radius, space, useTheme } from './theme';
+
+interface Props {
+  label: string;
+  /** As typed or pasted. */
+  value: string;
+  onChange: (typed: string) => void;
+  onBlur?: () => void;
+  onSubmit?: () => void;
+  hint?: string;
+  error?: string;
+}
+
+/** Takes typing and pasting. It goes with a Keypad, so it raises no keyboard over the button. */
+export function AmountInput({
+  label,
+  value,
+  onChange,
+  onBlur,
+  onSubmit,
+  hint,
+  error,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { masked } = formatWithMask({ text: value, mask: amountMask });
+  const { fontSize, onLayout } = useFittedSize(`¥ ${masked}`, 52);
+  const figures = { fontSize, fontWeight: '700', color: colors.text } as const;
+  const edge = error ? colors.danger : isFocused ? colors.brand : colors.line;
+  return (
+    <View style={styles.field}>
+      <View style={[styles.box, { backgroundColor: colors.card, borderColor: edge }]}>
+        <Text variant="caption" color="quiet" bold maxScale={1.5}>
+          {label}
+        </Text>
+        <View style={styles.line} onLayout={onLayout}>
+          <NativeText aria-hidden allowFontScaling={false} style={figures}>
+            ¥
+          </NativeText>
+          <MaskInput
+            aria-label={label}
+            mask={amountMask}
+            value={value}
+            onChangeText={(typed) => onChange(typed)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur?.();
+            }}
+            onSubmitEditing={onSubmit}
+            placeholder="0"
+            placeholderTextColor={colors.quiet}
+            inputMode="none"
+            autoComplete="off"
+            allowFontScaling={false}
+            style={[styles.input, figures]}
+          />
+        </View>
+      </View>
+      {error !== undefined && <FieldError>{error}</FieldError>}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="quiet">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.s },
+  box: {
+    borderWidth: 2,
+    borderRadius: radius.card,
+    paddingHorizontal: space.l,
+    paddingTop: space.m,
+    paddingBottom: space.xs,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 68 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    fontVariant: ['tabular-nums'],
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './accessibility';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radius, space, useTheme, type Tone } from './theme';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+export interface NoticeProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  body?: string;
+  action?: Action;
+  /** Said aloud when it appears: for results and errors. */
+  announced?: boolean;
+}
+
+export function Notice({
+  tone = 'brand',
+  icon = tone === 'danger' ? 'alert-circle' : 'information',
+  title,
+  body,
+  action,
+  announced = false,
+}: NoticeProps): ReactElement {
+  const { colors, isCramped } = useTheme();
+  useAnnouncement(announced ? [title, body].join(' ') : undefined);
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View role={announced ? 'alert' : undefined} style={styles.message}>
+        {!isCramped && <Icon name={icon} color={tone} />}
+        <View style={styles.words}>
+          {title !== undefined && (
+            <Text bold color={tone === 'quiet' ? 'text' : tone}>
+              {title}
+            </Text>
+          )}
+          {body !== undefined && <Text>{body}</Text>}
+        </View>
+      </View>
+      {action && <Button variant="secondary" {...action} />}
+    </View>
+  );
+}
+
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
+      {icon && <Icon name={icon} size={16} color={tone} />}
+      <Text variant="caption" color={tone} bold style={styles.badgeText}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.card, padding: space.l, gap: space.m },
+  message: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  words: { flex: 1, gap: space.xs },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    paddingVertical: 2,
+    borderRadius: space.s,
+  },
+  badgeText: { flexShrink: 1 },
+});

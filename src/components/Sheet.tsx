@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from './accessibility';
+import { Icon } from './Icon';
+import { TapGuard } from './TapGuard';
+import { Text } from './Text';
+import { maxContentWidth, radius, space, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  closeLabel: string;
+  /** Called for the close button, a tap outside, Escape and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+export function Sheet({
+  visible,
+  title,
+  closeLabel,
+  onClose,
+  children,
+  footer,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      avoidKeyboard
+      backdropOpacity={0.55}
+      // Zero would mean the library's default.
+      animationInTiming={isStill ? 1 : 200}
+      backdropTransitionInTiming={isStill ? 1 : 200}
+      animationOutTiming={1}
+      backdropTransitionOutTiming={1}
+      style={[styles.modal, { paddingTop: insets.top + space.l }]}
+    >
+      <View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.ground, paddingBottom: Math.max(insets.bottom, space.l) },
+        ]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" maxScale={1.3} style={styles.title}>
+            {title}
+          </Text>
+          <Touchable label={closeLabel} onPress={onClose} style={styles.close}>
+            <Icon name="close" size={22} />
+            <Text color="brand" bold maxScale={1.15}>
+              {closeLabel}
+            </Text>
+          </Touchable>
+        </View>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer !== undefined && (
+          <View style={styles.footer}>
+            <TapGuard>{footer}</TapGuard>
+          </View>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: maxContentWidth,
+    maxHeight: '100%',
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.l,
+    paddingVertical: space.s,
+  },
+  title: { flex: 1 },
+  close: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  content: { gap: space.l, paddingHorizontal: space.l, paddingVertical: space.xs },
+  footer: { paddingHorizontal: space.l, paddingTop: space.m },
+});

@@ -1,0 +1,134 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import MaskInput from 'react-native-mask-input';
+import { useAnnouncement } from './accessibility';
+import { Icon } from './Icon';
+import { digitsMask } from './masks';
+import { Text } from './Text';
+import { radius, space, typeScale, useTheme } from './theme';
+
+interface Props extends Pick<
+  TextInputProps,
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoFocus'
+  | 'enterKeyHint'
+  | 'inputMode'
+  | 'placeholder'
+  | 'secureTextEntry'
+> {
+  label: string;
+  value: string;
+  onChange: (typed: string) => void;
+  onBlur?: () => void;
+  onSubmit?: () => void;
+  hint?: string;
+  error?: string;
+}
+
+/**
+ * The keyboard owns the text while someone types, because writing it back breaks Japanese
+ * composition. Only a value that differs from what was typed is put in, by starting afresh.
+ */
+export function TextField({ value, onChange, ...rest }: Props): ReactElement {
+  const [shown, setShown] = useState({ edition: 0, initial: value, typed: value });
+  if (value !== shown.typed) setShown({ edition: shown.edition + 1, initial: value, typed: value });
+  return (
+    <Labelled {...rest}>
+      {(input) => (
+        <TextInput
+          key={shown.edition}
+          defaultValue={shown.initial}
+          onChangeText={(typed) => {
+            setShown((before) => ({ ...before, typed }));
+            onChange(typed);
+          }}
+          {...input}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+export function DigitsField({ value, onChange, ...rest }: Props): ReactElement {
+  return (
+    <Labelled inputMode="numeric" autoComplete="off" {...rest}>
+      {(input) => (
+        <MaskInput
+          mask={digitsMask}
+          value={value}
+          onChangeText={(typed) => onChange(typed)}
+          {...input}
+          style={[input.style, styles.digits]}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+function Labelled({
+  label,
+  hint,
+  error,
+  onSubmit,
+  children,
+  ...input
+}: Omit<Props, 'value' | 'onChange'> & {
+  children: (input: TextInputProps) => ReactNode;
+}): ReactElement {
+  const { colors, textScale } = useTheme();
+  const look = {
+    fontSize: Math.min(typeScale.heading.size * textScale, 30),
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderColor: error ? colors.danger : colors.quiet,
+    outlineColor: colors.brand,
+  };
+  return (
+    <View style={styles.field}>
+      <Text bold>{label}</Text>
+      {children({
+        'aria-label': label,
+        accessibilityHint: error ?? hint,
+        allowFontScaling: false,
+        autoCorrect: false,
+        onSubmitEditing: onSubmit,
+        placeholderTextColor: colors.quiet,
+        style: [styles.input, look],
+        ...input,
+      })}
+      {error !== undefined && <FieldError>{error}</FieldError>}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="quiet">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function FieldError({ children }: { children: string }): ReactElement {
+  useAnnouncement(children);
+  return (
+    <View role="alert" style={styles.error}>
+      <Icon name="alert-circle" size={20} color="danger" />
+      <Text variant="caption" color="danger" bold style={styles.errorText}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: 56,
+    borderWidth: 1.5,
+    borderRadius: radius.card,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  digits: { letterSpacing: 2, fontVariant: ['tabular-nums'] },
+  error: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  errorText: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { minTarget } from './theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'role' | 'aria-label'> {
+  /** What a screen reader says. Nothing can be tappable without it. */
+  label: string;
+  role?: Role;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({ label, role = 'button', style, ...rest }: Props): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: minTarget, minWidth: minTarget },
+  pressed: { opacity: 0.6 },
+});

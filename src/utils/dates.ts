@@ -1,0 +1,50 @@
+import moment from 'moment';
+
+// Every day and time is shown in Japan time, wherever the phone thinks it is.
+
+type Language = 'ja' | 'en';
+/** An ISO 8601 instant or calendar date, or milliseconds since the epoch. */
+type When = string | number;
+
+const japanOffsetMinutes = 9 * 60;
+const japaneseWeekdays = '日月火水木金土';
+
+function inJapan(when: When): moment.Moment {
+  return moment.utc(when).utcOffset(japanOffsetMinutes);
+}
+
+export function formatDate(when: When, language: Language): string {
+  return inJapan(when).format(language === 'ja' ? 'YYYY年M月D日' : 'MMM D, YYYY');
+}
+
+export function formatDay(when: When, language: Language): string {
+  const day = inJapan(when);
+  const date = formatDate(when, language);
+  return language === 'ja'
+    ? `${date}（${japaneseWeekdays.charAt(day.day())}）`
+    : `${day.format('ddd')}, ${date}`;
+}
+
+export function formatTime(when: When): string {
+  return inJapan(when).format('H:mm');
+}
+
+export function formatClock(when: When): string {
+  return inJapan(when).format('H:mm:ss');
+}
+
+export function formatDateTime(when: When, language: Language): string {
+  return `${formatDate(when, language)} ${formatTime(when)}`;
+}
+
+export function formatShortDateTime(when: When, language: Language): string {
+  return inJapan(when).format(language === 'ja' ? 'M月D日 H:mm' : 'MMM D, H:mm');
+}
+
+export function isSameDay(first: When, second: When): boolean {
+  return inJapan(first).isSame(inJapan(second), 'day');
+}
+
+export function msBetween(from: When, to: When): number {
+  return moment(to).diff(from);
+}
