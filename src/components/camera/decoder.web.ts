@@ -1,7 +1,8 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
-import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+
+const wasm = new URL('zxing-wasm/reader/zxing_reader.wasm', import.meta.url);
 
 // Left alone, the library fetches its decoder from a third party's server.
-prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
+prepareZXingModule({ overrides: { locateFile: () => wasm.href } });
 
 export const decoder = new BarcodeDetector({ formats: ['qr_code', 'code_128'] });
