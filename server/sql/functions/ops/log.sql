@@ -1,0 +1,56 @@
+create or replace function log_action(p_action text, p_subject text, p_details jsonb default '{}')
+returns void language sql as $$
+  insert into operator_log (operator, login, action, subject, details)
+  values (
+    coalesce(nullif(current_setting('qrpay.operator', true), ''), session_user), session_user,
+    p_action, p_subject, p_details
+  )
+$$;
+
+create or replace function require_reason(p_reason text) returns jsonb language plpgsql as $$
+begin
+  if coalesce(trim(p_reason), '') = '' then
+    perform refuse(refusal('INVALID_REQUEST'), 'Give a reason, for the log');
+  end if;
+  return jsonb_build_object('reason', p_reason);
+end $$;
+
+-- Logs what a plain INSERT, UPDATE or DELETE changed. The argument is the column that names a row.
+create or replace function log_publishing() returns trigger language plpgsql security definer
+set search_path = public, pg_temp as $$
+declare
+  v_derived constant text[] := '{code_key, sort_key, search_text, search_grams, store_count}';
+  v_old jsonb := to_jsonb(old) - v_derived;
+  v_new jsonb := to_jsonb(new) - v_derived;
+  v_kept text[] := array(select key from jsonb_each(v_old) where value = v_new -> key);
+begin
+  perform log_action(
+    lower(tg_op) || ' ' || tg_table_name,
+    coalesce(v_new, v_old) ->> tg_argv[0],
+    jsonb_build_object('from', v_old - v_kept, 'to', v_new - v_kept)
+  )
+  where v_old is distinct from v_new;
+  return null;
+end $$;
+
+create or replace trigger log_publishing after insert or update on stores
+for each row execute function log_publishing('store_code');
+
+create or replace trigger log_publishing after insert or update or delete on terms
+for each row execute function log_publishing('version');
+
+-- Every column but stock_sold, which each purchase changes.
+create or replace trigger log_publishing
+after insert or delete or update of
+  issuer, title, face_value, price, sale_start, sale_end, use_end, stock_total, per_user_limit, store_ids
+on coupon_offers
+for each row execute function log_publishing('id');
+
+create or replace trigger log_publishing after insert or update or delete on payout_accounts
+for each row execute function log_publishing('store_id');
+
+create or replace trigger log_publishing after insert or update or delete on payer_account
+for each row execute function log_publishing('client_code');
+
+create or replace trigger keep_forever before update or delete or truncate on operator_log
+execute function keep_forever('the log only grows');

@@ -1,0 +1,38 @@
+-- Operators name members and stores by the numbers that people read out, however they type them.
+
+create or replace function bare_number(p_typed text) returns text language sql immutable as $$
+  select regexp_replace(normalize(p_typed, nfkc), '[\s().‐-―−ー-]', '', 'g')
+$$;
+
+create or replace function member_numbered(p_member_no text) returns members language plpgsql as $$
+declare
+  v_member members;
+begin
+  select * into v_member from members where member_no = bare_number(p_member_no);
+  if not found then
+    perform refuse(refusal('MEMBER_NOT_FOUND'), format('No member has the number %s', p_member_no));
+  end if;
+  return v_member;
+end $$;
+
+create or replace function ops.store_id(store_code text) returns uuid language plpgsql security definer
+set search_path = public, pg_temp as $$
+declare
+  v_id uuid := (select id from stores where code_key = store_code_key(store_id.store_code));
+begin
+  if v_id is null then
+    perform refuse(refusal('UNKNOWN_STORE'), format('No store has the code %s', store_code));
+  end if;
+  return v_id;
+end $$;
+
+-- In a sandbox, this is the clock that can be moved.
+create or replace function ops.now() returns timestamptz language sql security definer
+set search_path = public, pg_temp as $$
+  select region_now()
+$$;
+
+create or replace function ops.today() returns date language sql security definer
+set search_path = public, pg_temp as $$
+  select japan_day(region_now())
+$$;

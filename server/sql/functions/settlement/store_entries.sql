@@ -1,0 +1,27 @@
+-- The ledger's entries of some Japanese days. A null day leaves that end open.
+create or replace function entries_between(p_first_day date, p_last_day date)
+returns setof ledger_entries language sql stable as $$
+  select * from ledger_entries
+  where booked_at >= japan_day_start(coalesce(p_first_day, '-infinity'))
+    and booked_at < japan_day_start(coalesce(p_last_day + 1, 'infinity'))
+$$;
+
+-- The entries that changed what a store is owed, as the store would name them.
+create or replace function store_entries_between(p_first_day date, p_last_day date)
+returns table (
+  store_id uuid, booked_at timestamptz, transaction_id uuid, kind text, amount bigint, coupon_id uuid
+) language sql stable as $$
+  select case to_account when 'store' then to_id else from_id end,
+         booked_at,
+         transaction_id,
+         case
+           when to_account = 'payout' then 'payout'
+           when from_account = 'payout' then 'returned'
+           when to_account = 'store' then 'sale'
+           else 'refund'
+         end,
+         amount,
+         case when from_account = 'coupon' then from_id when to_account = 'coupon' then to_id end
+  from entries_between(p_first_day, p_last_day)
+  where 'store' in (from_account, to_account)
+$$;

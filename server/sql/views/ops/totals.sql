@@ -1,0 +1,57 @@
+create or replace view ops.daily_totals as
+select day,
+       sum(case when from_account = 'bank' then yen else 0 end) as charges,
+       sum(case when to_account = 'bank' then yen else 0 end) as returns,
+       sum(case when to_account = 'store' and from_account <> 'payout' then yen else 0 end) as payments,
+       sum(case when to_account = 'store' and from_account = 'coupon' then yen else 0 end) as paid_by_coupon,
+       sum(case when from_account = 'store' and to_account <> 'payout' then yen else 0 end) as refunds,
+       sum(case when from_wallet and to_account = 'member_received' then yen else 0 end) as transfers,
+       sum(case when from_wallet and to_account = 'coupon' then yen else 0 end) as coupon_sales,
+       sum(case when from_account = 'correction' then yen when to_account = 'correction' then -yen else 0 end)
+         as corrections,
+       sum(case when to_account = 'payout' then yen when from_account = 'payout' then -yen else 0 end)
+         as store_payouts
+from (
+  select japan_day(booked_at) as day, from_account, to_account, sum(amount) as yen,
+         from_account in ('member_charged', 'member_received') as from_wallet
+  from ledger_entries group by 1, 2, 3
+) flow
+group by day;
+
+-- Negative when a store has refunded more than it has sold since its last payout.
+create or replace view ops.store_balances as
+select store_code, name, coalesce(owed, 0) as owed, account.store_id is not null as has_payout_account
+from stores store
+left join (
+  select case to_account when 'store' then to_id else from_id end as id,
+         sum(case to_account when 'store' then amount else -amount end) as owed
+  from ledger_entries where 'store' in (from_account, to_account) group by 1
+) balance using (id)
+left join payout_accounts account on account.store_id = store.id;
+
+-- All that the operator owes, which the funds that it safeguards must cover.
+create or replace view ops.outstanding_balances as
+select *, wallets + returns_under_way + coupons + owed_to_stores as total
+from (
+  select (select coalesce(sum(balance_of(wallet)), 0) from wallets wallet) as wallets,
+         (select coalesce(sum(amount), 0) from bank_instructions where status = 'pending' and direction = 'credit')
+           as returns_under_way,
+         (select coalesce(sum(remaining_value), 0) from held_coupons) as coupons,
+         (select coalesce(sum(owed), 0) from ops.store_balances where owed > 0) as owed_to_stores
+) owing;
+
+create or replace view ops.coupon_results as
+select offer.id as offer_id, offer.issuer, offer.title, offer_status(offer, ops.now()) as status,
+       stock_total, units_sold, face_value_sold, used, expired, forfeited, outstanding, subsidy
+from ops.offer_report(null, null) join coupon_offers offer on offer.id = offer_id;
+
+create or replace view ops.settlements as
+select day, previous_day + 1 as first_day, pay_date, settled_at,
+       (select coalesce(sum(paid), 0) from settlement_lines line where line.day = closed.day) as paid,
+       payer
+from settlements closed;
+
+create or replace view ops.settlement_lines as
+select day, store_code, store_name, brought_forward, sales, refunds, returned, paid, carried_forward,
+       withheld_because, returned_at, payee, store_id
+from settlement_lines;
