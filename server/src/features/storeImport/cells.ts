@@ -48,7 +48,7 @@ function oneOf<const Value>(...choices: [Value, string[]][]): z.ZodType<Value, s
 /** A blank cell is left out, so that it changes nothing. */
 export const storeCells = z
   .object({
-    storeCode: code.regex(/^[\w-]{1,64}$/, 'Must be up to 64 letters, digits and hyphens'),
+    storeCode: code.regex(/^\w[\w. -]{0,63}$/, 'Must be up to 64 letters, digits and hyphens'),
     name: text(100),
     kanaName: text(100).overwrite(fullWidthKatakana),
     category: text(100).overwrite(narrow),

@@ -148,7 +148,7 @@ function readDetails(
   const { data, error } = storeCells.safeParse(given);
   if (error) {
     const faults = error.issues.map(({ path: [field], message }) => {
-      return `${String(field)} "${given[field as Field]?.slice(0, 40)}": ${message}`;
+      return `has the ${String(field)} "${given[field as Field]?.slice(0, 40)}". ${message}`;
     });
     return { problem: faults.join('; ') };
   }
@@ -157,7 +157,9 @@ function readDetails(
   if (bankCode && branchCode && accountType && accountNumber && holderName) {
     const account = { bankCode, branchCode, accountType, accountNumber, holderName };
     const checked = checkPayoutAccount(account);
-    return 'problem' in checked ? checked : { details: { ...details, account } };
+    return 'problem' in checked
+      ? { problem: `has a wrong payout account: ${checked.problem}` }
+      : { details: { ...details, account } };
   }
   const lacking = accountFields.filter((field) => !(field in data));
   if (lacking.length === accountFields.length) return { details };

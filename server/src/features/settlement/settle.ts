@@ -1,0 +1,41 @@
+import { checkPayoutAccount, type PayoutAccount } from '../../formats/payoutAccount';
+import type { ZenginAccount } from '../../formats/zengin';
+import type { Operator } from '../operator/Operator';
+
+export type Payer = ZenginAccount & { clientCode: string };
+
+const accountColumns = `
+  bank_code as "bankCode", branch_code as "branchCode", account_type as "accountType",
+  account_number as "accountNumber", holder_name as "holderName",
+  bank_name as "bankName", branch_name as "branchName"`;
+
+/**
+ * Closes the books through `day`, yesterday unless given, and commits before any file exists.
+ * A day that is closed already is left as it is, so a run that dies can simply be repeated.
+ */
+export function settle(
+  operator: Operator,
+  { day, payDate }: { day?: string; payDate?: string },
+): Promise<{ day: string; isNew: boolean }> {
+  return operator.transaction('write', async () => {
+    const accounts = await operator.rows<PayoutAccount & { storeId: string }>(
+      `select store_id as "storeId", ${accountColumns} from ops.payout_accounts`,
+    );
+    const checked = accounts.map((account) => [account.storeId, checkPayoutAccount(account)]);
+    return operator.row(
+      `select day::text, ops.settle(day, $2, $3, $4) as "isNew"
+       from coalesce($1::date, ops.today() - 1) day`,
+      [day, payDate, await readPayer(operator), Object.fromEntries(checked)],
+    );
+  });
+}
+
+async function readPayer(operator: Operator): Promise<Payer | undefined> {
+  const [entered] = await operator.rows<PayoutAccount & { clientCode: string }>(
+    `select client_code as "clientCode", ${accountColumns} from ops.payer_account`,
+  );
+  if (!entered) return undefined;
+  const checked = checkPayoutAccount(entered);
+  if ('problem' in checked) throw new Error(`Mend ops.payer_account: ${checked.problem}.`);
+  return { ...checked.account, clientCode: entered.clientCode };
+}

@@ -1,0 +1,44 @@
+import type { ImportPlan } from './plan';
+import type { Remark, StoreList } from './storeList';
+
+const maxRemarksShown = 50;
+
+export function describeColumns({ sheet, header, columns, stores }: StoreList): string[] {
+  const mapped = new Set(columns.values());
+  const column = (index: number): string =>
+    `column ${index + 1}${header?.cells[index] ? ` ${JSON.stringify(header.cells[index])}` : ''}`;
+  const unused = (header?.cells ?? []).flatMap((heading, index) =>
+    heading && !mapped.has(index) ? column(index) : [],
+  );
+  const [first] = stores;
+  return [
+    ...(sheet ? [`Sheet "${sheet}".`] : []),
+    header ? `Row ${header.number} is the header.` : 'There is no header.',
+    ...[...columns].map(([field, index]) => `  ${field.padEnd(13)} ← ${column(index)}`),
+    ...(unused.length > 0 ? [`  Not imported: ${unused.join(', ')}`] : []),
+    ...(first ? [`The first store is ${first.details.name}, in row ${first.row}.`] : []),
+  ];
+}
+
+export function describeRemarks(remarks: Remark[]): string[] {
+  const more = remarks.length - maxRemarksShown;
+  return [
+    ...remarks.slice(0, maxRemarksShown).map(({ row, text }) => `Row ${row} ${text}`),
+    ...(more > 0 ? [`…and ${more} more rows`] : []),
+  ];
+}
+
+/** Names each changed field, so that a new payout account does not pass unseen. */
+export function describePlan(plan: ImportPlan): string[] {
+  const { added, changed, unchanged, unlisted, notes } = plan;
+  const changes = changed.map(({ row, store, fields }) => ({
+    row,
+    text: `changes ${store.name} (${store.storeCode}): ${fields.join(', ')}`,
+  }));
+  return [
+    ...describeRemarks(notes),
+    ...describeRemarks(changes),
+    `${added.length} added, ${changed.length} changed, ${unchanged} unchanged.`,
+    ...(unlisted > 0 ? [`Stores that are not in this list stay as they are: ${unlisted}.`] : []),
+  ];
+}
