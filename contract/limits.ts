@@ -14,12 +14,14 @@ export const limits = {
   oneTimeCodeTries: 5,
   pinTries: 5,
   temporaryPinSeconds: 72 * 3600,
-  accessTokenSeconds: 900,
+  /** A sign-in that is not used for this long ends. */
+  refreshTokenSeconds: 180 * 86_400,
 
   maxPageSize: 100,
   maxBodyBytes: 16 * 1024,
   maxBodyDepth: 8,
   maxPhotoBytes: 8 * 1024 * 1024,
+  maxParallelUploads: 16,
 
   /** The counts below are each allowed once per window. */
   rateWindowSeconds: 600,

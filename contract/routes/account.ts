@@ -19,7 +19,7 @@ export type Terms = z.infer<typeof terms>;
 export const signIn = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
 export type SignIn = z.infer<typeof signIn>;
 
-const refreshToken = z.object({ refreshToken: z.string().max(200) });
+const refreshToken = z.object({ refreshToken: z.string().max(1_000) });
 
 export const accountRoutes = {
   health: {

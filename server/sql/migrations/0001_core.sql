@@ -5,7 +5,10 @@ create table region (
   is_only_row boolean primary key default true check (is_only_row),
   mode text not null check (mode in ('sandbox', 'live')),
   clock_offset interval not null default '0',
-  pay_token_prefix text not null check (pay_token_prefix ~ '^[0-9]{8}$'),
+  -- Of the SQL that was last applied, and of the secret key that sealed the photos and PINs.
+  sql_digest text,
+  secret_digest text,
+  pay_token_prefix text check (pay_token_prefix ~ '^[0-9]{8}$'),
   constraint "only a sandbox can move its clock" check (mode = 'sandbox' or clock_offset = '0')
 );
 

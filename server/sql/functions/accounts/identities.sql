@@ -24,7 +24,8 @@ begin
     perform refuse(refusal('INVALID_REQUEST', 'identity_submitted'));
   end if;
 
-  insert into identity_photos values (p_member_id, p_media_type, p_sealed_photo)
+  -- A sandbox's ready-made members have no photo.
+  insert into identity_photos select p_member_id, p_media_type, p_sealed_photo where p_sealed_photo is not null
   on conflict (member_id) do update set (media_type, sealed_photo) = (p_media_type, p_sealed_photo);
   perform update_onboarding_state(p_member_id);
 end $$;

@@ -1,10 +1,10 @@
 -- Rebuilds every balance from the ledger, in one snapshot, and names each difference.
 create or replace function audit_ledger() returns setof text language sql stable set jit = off as $$
   with balance as materialized (
-    select account, id, sum(change) as yen
+    select account, side.id, sum(change) as yen
     from ledger_entries,
     lateral (values (from_account, from_id, -amount), (to_account, to_id, amount)) side (account, id, change)
-    group by account, id
+    group by account, side.id
   ),
   -- What the wallets, coupons and transactions say that each account holds.
   claim (account, id, yen) as (

@@ -3,12 +3,12 @@ create or replace function issue_pay_token(
   p_member_id uuid, p_client_tx_id text, p_use_coupons boolean, p_now timestamptz
 ) returns decision language plpgsql as $$
 begin
-  -- A member has one live token, and only the newest can be it.
+  -- A member has one live token.
   update requests set refusal = refusal('TOKEN_EXPIRED')
   where caller_id = p_member_id and transaction_id is null and refusal is null
-    and client_tx_id = (
-      select client_tx_id from pay_tokens where member_id = p_member_id order by expires_at desc limit 1
-    );
+    and client_tx_id = any (array(
+      select client_tx_id from pay_tokens where member_id = p_member_id and expires_at > p_now
+    ));
 
   loop
     insert into pay_tokens (token, member_id, sign_in_id, client_tx_id, use_coupons, expires_at)

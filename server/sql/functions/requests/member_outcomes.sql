@@ -36,3 +36,8 @@ begin
   end if;
   return member_outcome(p_member_id, p_client_tx_id);
 end $$;
+
+create or replace function outcome_of(p_transaction_id uuid) returns json language plpgsql stable as $$
+begin
+  return (select outcome from api.outcomes where transaction_id = p_transaction_id);
+end $$;

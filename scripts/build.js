@@ -1,0 +1,4 @@
+import { buildPages, buildServer } from './lib/build.js';
+
+await buildServer();
+await buildPages();

@@ -1,0 +1,43 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { lockDigest } from './install.js';
+import { root, run, unlessDone } from './run.js';
+
+function digestOf(...places) {
+  const hash = createHash('sha256').update(lockDigest());
+  for (const place of places.map((name) => path.join(root, name))) {
+    const names = statSync(place).isFile() ? [''] : readdirSync(place, { recursive: true }).sort();
+    for (const name of names) {
+      const file = path.join(place, name);
+      if (statSync(file).isFile()) hash.update(name).update(readFileSync(file));
+    }
+  }
+  return hash.digest('hex');
+}
+
+export function buildServer() {
+  return unlessDone('dist/server/.built', digestOf('contract', 'server/src'), async () => {
+    const { build } = await import('esbuild');
+    rmSync(path.join(root, 'dist/server'), { recursive: true, force: true });
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['server/src/cli/qrpay.ts'],
+      outdir: 'dist/server',
+      bundle: true,
+      splitting: true,
+      packages: 'external',
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+    });
+  });
+}
+
+export function buildPages() {
+  const inputs = digestOf('contract', 'src', 'till', 'web', 'vite.config.ts');
+  return unlessDone('dist/web/.built', inputs, () => {
+    console.error('Building the app…');
+    run(process.execPath, ['node_modules/vite/bin/vite.js', 'build', '--logLevel=warn']);
+  });
+}

@@ -1,0 +1,23 @@
+create or replace function sandbox.overview(p_sample_count integer) returns json language sql as $$
+  select json_build_object(
+    'now', iso_instant(region_now()),
+    'bankMode', (select mode from sandbox_bank.settings),
+    'identityQueue', array(
+      select json_build_object(
+        'userId', member_id,
+        'fullName', full_name,
+        'kanaName', kana_name,
+        'birthDate', birth_date,
+        'isPossibleDuplicate', exists (select from namesakes_of(waiting))
+      )
+      from identities waiting join members on id = member_id
+      where kyc_status = 'pending' and deleted_at is null
+      order by submitted_at desc limit limits.max_page_size()
+    ),
+    'samples', array(
+      select json_build_object('store', shown, 'jpqrId', stores.jpqr_id)
+      from sandbox.sample_stores join stores on id = store_id join api.stores shown using (id)
+      order by place limit p_sample_count
+    )
+  )
+$$;

@@ -1,0 +1,19 @@
+import { withDatabase } from '../db/locate';
+import { audit } from '../features/audit/audit';
+import { BankGateway } from '../gateways/bankGateway';
+import { SignedMessages } from '../gateways/signedMessages';
+import { readSandboxStatement } from '../sandbox/bank/sandboxBank';
+import { gatewaySettings, readSettings } from '../settings';
+
+export async function runAudit(): Promise<void> {
+  const problems = await withDatabase((db, mode) => {
+    if (mode === 'sandbox') return audit(db, (after) => readSandboxStatement(db, after));
+    const { GATEWAY_URL, GATEWAY_SECRET } = readSettings(gatewaySettings);
+    const bank = new BankGateway(GATEWAY_URL, new SignedMessages(GATEWAY_SECRET));
+    return audit(db, (after) => bank.statement(after));
+  });
+
+  for (const problem of problems) console.log(problem);
+  if (problems.length > 0) throw new Error(`The audit found ${problems.length} difference(s).`);
+  console.log("The audit is clean: the ledger, the balances and the bank's statement agree.");
+}

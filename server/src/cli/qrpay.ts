@@ -1,0 +1,41 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { addBackOfficeCommands } from './backOffice';
+
+// Each command is loaded only when it runs, so that none waits for another's libraries.
+const program = new Command('qrpay').description('A QR-code wallet for one Japanese region');
+
+program
+  .command('sandbox')
+  .description('run everything on one port, with play money')
+  .action(async () => (await import('./sandbox')).runSandbox());
+
+program
+  .command('serve')
+  .description('run the live server')
+  .action(async () => (await import('./live')).serveLive());
+
+program
+  .command('migrate')
+  .description('create or update the live database')
+  .action(async () => (await import('./live')).migrateLive());
+
+program
+  .command('audit')
+  .description("rebuild every balance from the ledger, and compare with the bank's statement")
+  .action(async () => (await import('./audit')).runAudit());
+
+program
+  .command('sandbox-bank')
+  .description('run the sandbox bank alone, to rehearse live mode')
+  .action(async () => (await import('./sandboxBank')).runSandboxBank());
+
+addBackOfficeCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const { message, code, stack } = error as NodeJS.ErrnoException;
+  console.error(process.env.LOG_LEVEL === 'debug' ? stack : message || code);
+  process.exit(1);
+}

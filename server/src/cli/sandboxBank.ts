@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { Database } from '../db/database';
+import { readSql, readStamp, requireMode } from '../db/migrate';
+import { callbackPath } from '../gateways/bankProtocol';
+import { createApp } from '../http/createApp';
+import { listenOn } from '../http/listenOn';
+import { addSandboxBank, sandboxGatewayPath } from '../sandbox/bank/sandboxBank';
+import { gatewaySettings, listenSettings, readSettings } from '../settings';
+import { stopOnSignal } from './stopOnSignal';
+
+const bankSettings = listenSettings.extend({
+  DATABASE_URL: z.string(),
+  GATEWAY_SECRET: gatewaySettings.shape.GATEWAY_SECRET,
+  WALLET_URL: z.url(),
+});
+
+/** The sandbox bank alone, for rehearsing live mode. */
+export async function runSandboxBank(): Promise<void> {
+  const settings = readSettings(bankSettings);
+  const db = new Database(settings.DATABASE_URL);
+  requireMode(await readStamp(db), 'sandbox');
+  for (const { text } of readSql('sandbox-bank.sql')) await db.query(sql.raw(text));
+
+  const app = createApp({ logLevel: 'warn' });
+  addSandboxBank(app, db, {
+    secret: settings.GATEWAY_SECRET,
+    callbackUrl: () => new URL(callbackPath, settings.WALLET_URL).href,
+  });
+  const url = await listenOn(app, settings.HOST, settings.PORT);
+  stopOnSignal(() => app.close().then(() => db.close()));
+  console.log(`The sandbox bank is ready. Its GATEWAY_URL is ${url}${sandboxGatewayPath}`);
+}

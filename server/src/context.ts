@@ -1,0 +1,16 @@
+import type { RegionConfig } from '#contract/routes/account';
+import type { Database } from './db/database';
+import type { SendMessage } from './gateways/messages';
+import type { Callers } from './security/callers';
+import type { Keys } from './security/keys';
+import type { Tokens } from './security/tokens';
+
+/** What the features of a running server share. */
+export interface Context {
+  db: Database;
+  keys: Keys;
+  tokens: Tokens;
+  callers: Callers;
+  config: RegionConfig;
+  sendMessage: SendMessage;
+}

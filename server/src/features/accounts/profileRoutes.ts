@@ -1,0 +1,76 @@
+import { fileTypeFromBuffer } from 'file-type';
+import type { Me } from '#contract/entities';
+import { accountRoutes } from '#contract/routes/account';
+import type { Context } from '../../context';
+import { toHolderName } from '../../formats/holderName';
+import type { Router } from '../../http/router';
+import { invalidField } from '../../refusal';
+import { checkPin, checkPinIfGiven, hashPin } from './pins';
+
+const photoTypes = ['image/jpeg', 'image/png', 'image/webp', 'image/heic'];
+
+export function addProfileRoutes(router: Router, context: Context): void {
+  const { db, keys, config } = context;
+  const me = (memberId: string): Promise<Me> => db.call('me', memberId);
+
+  router.on(accountRoutes.me, ({ caller }) => me(caller.memberId));
+
+  router.on(accountRoutes.acceptTerms, async ({ caller: { memberId }, body }) => {
+    await db.call('accept_terms', memberId, body.version);
+    return me(memberId);
+  });
+
+  router.on(accountRoutes.setPin, async ({ caller: { memberId }, body }) => {
+    const wasChecked = await checkPinIfGiven(context, memberId, body.currentPin);
+    await db.call('set_pin', memberId, await hashPin(context, body.pin), wasChecked);
+    return me(memberId);
+  });
+
+  router.on(accountRoutes.submitIdentity, async ({ caller: { memberId }, body, file }) => {
+    const mediaType = (await fileTypeFromBuffer(file))?.mime ?? '';
+    if (!photoTypes.includes(mediaType)) {
+      throw invalidField('photo', 'Must be a JPEG, PNG, WebP or HEIC picture');
+    }
+    if (!toHolderName(body.kanaName)) {
+      throw invalidField('kanaName', 'Must use only kana that banks accept');
+    }
+    await db.call(
+      'submit_identity',
+      memberId,
+      body.fullName,
+      body.kanaName,
+      body.birthDate,
+      mediaType,
+      keys.seal(file, memberId),
+    );
+    return me(memberId);
+  });
+
+  router.on(accountRoutes.linkBankAccount, async ({ caller: { memberId }, body }) => {
+    if (!config.institutions.some(({ code }) => code === body.institutionCode)) {
+      throw invalidField('institutionCode', 'Must be one of the institutions in GET /config');
+    }
+    await db.call(
+      'start_bank_link',
+      memberId,
+      body.institutionCode,
+      body.branchCode,
+      body.accountType,
+      body.accountNumber.slice(-4),
+      keys.seal(Buffer.from(body.accountNumber), memberId),
+      await checkPinIfGiven(context, memberId, body.pin),
+    );
+    return me(memberId);
+  });
+
+  router.on(accountRoutes.removeBankAccount, async ({ caller: { memberId }, body }) => {
+    await checkPin(context, memberId, body.pin);
+    await db.call('remove_bank_account', memberId);
+    return me(memberId);
+  });
+
+  router.on(accountRoutes.deleteAccount, async ({ caller: { memberId }, body }) => {
+    await checkPin(context, memberId, body.pin);
+    await db.call('delete_member', memberId, body.forfeitCoupons);
+  });
+}

@@ -1,0 +1,71 @@
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import type { User } from '#contract/entities';
+import type { RecordedRefusal } from '#contract/errors';
+import { accountRoutes } from '#contract/routes/account';
+import type { Context } from '../../context';
+import type { Router } from '../../http/router';
+import { Refused } from '../../refusal';
+import { codeMessage, signInNotice } from './messageTexts';
+import { checkPin } from './pins';
+
+export const sixRandomDigits = (): string => String(randomInt(1_000_000)).padStart(6, '0');
+
+export function addSignInRoutes(router: Router, context: Context): void {
+  const { db, keys, tokens, config, sendMessage } = context;
+
+  const digestOf = (challengeId: string, code: string): Buffer =>
+    createHmac('sha256', keys.for('one-time codes'))
+      .update(challengeId.toLowerCase() + code)
+      .digest();
+
+  // Never looks at the members, so it cannot answer differently for a known one.
+  router.on(accountRoutes.requestCode, async ({ body, request }) => {
+    const address = (body.phone ?? body.email) as string;
+    const challengeId = randomUUID();
+    const code = sixRandomDigits();
+    const expiresAt = await db.call<string>(
+      'create_challenge',
+      challengeId,
+      address,
+      request.ip,
+      digestOf(challengeId, code),
+    );
+    await sendMessage(codeMessage(address, code, body.language, config));
+    return { challengeId, expiresAt };
+  });
+
+  router.on(accountRoutes.verifyCode, async ({ body: { challengeId, code, pin }, request }) => {
+    const { refusal, pinOwnerId } = await db.call<{
+      refusal?: RecordedRefusal;
+      pinOwnerId?: string | null;
+    }>('try_code', challengeId, digestOf(challengeId, code));
+    if (refusal) throw new Refused(refusal);
+    if (pinOwnerId) await checkPin(context, pinOwnerId, pin);
+
+    const signInId = randomUUID();
+    const { user, isNew } = await db.call<{ user: User; isNew: boolean }>(
+      'sign_in',
+      challengeId,
+      pinOwnerId,
+      signInId,
+    );
+
+    const addresses = isNew ? [] : [user.phone, user.email].filter((address) => address !== null);
+    await Promise.all(addresses.map((to) => sendMessage(signInNotice(to, config)))).catch(
+      (error: unknown) => request.log.error({ err: error, memberId: user.id }, 'notice not sent'),
+    );
+    return { ...tokens.issue({ memberId: user.id, signInId, generation: 0 }), user };
+  });
+
+  router.on(accountRoutes.refresh, async ({ body }) => {
+    const { memberId, signInId, generation } = tokens.readRefreshToken(body.refreshToken);
+    const user = await db.call<User | null>('refresh_sign_in', memberId, signInId, generation);
+    if (!user) throw new Refused({ code: 'UNAUTHENTICATED' });
+    return { ...tokens.issue({ memberId, signInId, generation: generation + 1 }), user };
+  });
+
+  router.on(accountRoutes.signOut, async ({ body }) => {
+    const { memberId, signInId } = tokens.readRefreshToken(body.refreshToken);
+    await db.call('end_sign_in', memberId, signInId);
+  });
+}

@@ -1,0 +1,28 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from '../../db/database';
+import type { GatewayAnswer } from '../../gateways/bankProtocol';
+
+/** Applies what the gateway said, whether in reply or in a callback, and however often. */
+export async function applyGatewayAnswer(
+  db: Database,
+  log: FastifyBaseLogger,
+  answer: GatewayAnswer,
+): Promise<void> {
+  if (answer.type === 'link.answer') {
+    const authUrl = answer.status === 'pending' ? answer.authUrl : null;
+    const account = answer.status === 'verified' ? answer : undefined;
+    await db.call(
+      'apply_link_answer',
+      answer.id,
+      answer.status,
+      authUrl,
+      account?.accountRef,
+      account?.fingerprint,
+    );
+  } else if (answer.status !== 'pending') {
+    const standing = await db.call<string | null>('settle_instruction', answer.id, answer.status);
+    if (standing !== answer.status) {
+      log.error({ answer, standing }, 'the bank contradicts our books; run qrpay audit');
+    }
+  }
+}

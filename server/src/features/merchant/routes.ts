@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import type { Store } from '#contract/entities';
+import { merchantRoutes, type StoreOutcome } from '#contract/routes/merchant';
+import type { RouteAnswer } from '#contract/routes/route';
+import type { Context } from '../../context';
+import { readPage } from '../../db/paging';
+import type { Router } from '../../http/router';
+import { found } from '../../refusal';
+import { storeRequests } from '../money/requestQueue';
+
+type StoreDay = Omit<RouteAnswer<typeof merchantRoutes.payments>, 'nextCursor'>;
+
+export function addMerchantRoutes(router: Router, { db }: Context): void {
+  router.onMoney(merchantRoutes.redeem, storeRequests(db, 'redemption'));
+  router.onMoney(merchantRoutes.refund, storeRequests(db, 'refund'));
+
+  router.on(merchantRoutes.request, async ({ caller, params }) =>
+    found(await db.call<StoreOutcome | null>('store_outcome', caller.storeId, params.clientTxId)),
+  );
+
+  router.on(merchantRoutes.abandon, ({ caller, params }) =>
+    db.call<StoreOutcome>('abandon_store_request', caller.storeId, params.clientTxId),
+  );
+
+  router.on(merchantRoutes.payments, ({ caller, query: { date, cursor, limit } }) =>
+    readPage(limit, (count) => db.call<StoreDay>('store_day', caller.storeId, date, cursor, count)),
+  );
+
+  router.on(merchantRoutes.store, async ({ caller }) => {
+    const [store] = await db.query(
+      sql<Store>`select * from api.stores where id = ${caller.storeId}`,
+    );
+    return { store: found(store) };
+  });
+}

@@ -1,0 +1,105 @@
+import { isPassing } from '../../http/errors';
+import { Overloaded } from '../../refusal';
+
+const maxBatchesInFlight = 2;
+const maxBatchSize = 64;
+const maxBusyPauseMs = 200;
+/** Shorter than a client's timeout, so that it hears a 503 rather than nothing. */
+const maxBusyWaitMs = 10_000;
+
+interface Waiting<Item, Result> {
+  key: string;
+  item: Item;
+  busyWaitMs: number;
+  resolve: (result: Result) => void;
+  reject: (error: unknown) => void;
+}
+
+/**
+ * Sends whatever queued while the last batches ran, so it adds no delay when idle. Items with the
+ * same key go one at a time, in order. A busy item goes round again after a pause, and holds no
+ * connection meanwhile, so a locked wallet keeps nobody else waiting.
+ */
+export class Batcher<Item, Result extends { busy: boolean }> {
+  private readonly ready: Waiting<Item, Result>[] = [];
+  /** For each key that is under way, the items behind it. */
+  private readonly behind = new Map<string, Waiting<Item, Result>[]>();
+  private batchesInFlight = 0;
+  private isScheduled = false;
+
+  /** `run` gives one result for each item, in order, and is safe to repeat. */
+  constructor(private readonly run: (items: Item[]) => Promise<Result[]>) {}
+
+  submit(key: string, item: Item): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const waiting = { key, item, busyWaitMs: 0, resolve, reject };
+      const line = this.behind.get(key);
+      if (line) {
+        line.push(waiting);
+      } else {
+        this.behind.set(key, []);
+        this.enqueue(waiting);
+      }
+    });
+  }
+
+  private enqueue(waiting: Waiting<Item, Result>): void {
+    this.ready.push(waiting);
+    if (this.isScheduled) return;
+    this.isScheduled = true;
+    // Requests that were read from the network together then leave together.
+    setImmediate(() => {
+      this.isScheduled = false;
+      this.dispatch();
+    });
+  }
+
+  private dispatch(): void {
+    while (this.batchesInFlight < maxBatchesInFlight && this.ready.length > 0) {
+      this.batchesInFlight += 1;
+      void this.send(this.ready.splice(0, maxBatchSize)).then(() => {
+        this.batchesInFlight -= 1;
+        this.dispatch();
+      });
+    }
+  }
+
+  private async send(batch: Waiting<Item, Result>[]): Promise<void> {
+    try {
+      const results = await this.run(batch.map((waiting) => waiting.item));
+      batch.forEach((waiting, index) => this.settle(waiting, results[index] as Result));
+    } catch (error) {
+      if (batch.length === 1 || isPassing(error)) {
+        for (const waiting of batch) this.fail(waiting, error);
+      } else {
+        // One item's fault must not be another's.
+        for (const waiting of batch) await this.send([waiting]);
+      }
+    }
+  }
+
+  private settle(waiting: Waiting<Item, Result>, result: Result): void {
+    if (!result.busy) {
+      waiting.resolve(result);
+      this.admitNext(waiting.key);
+    } else if (waiting.busyWaitMs >= maxBusyWaitMs) {
+      this.fail(waiting, new Overloaded());
+    } else {
+      // Random, so that two batches that each hold half of a transfer do not meet again.
+      const pauseMs = 1 + Math.random() * Math.min(waiting.busyWaitMs, maxBusyPauseMs);
+      waiting.busyWaitMs += pauseMs;
+      setTimeout(() => this.enqueue(waiting), pauseMs);
+    }
+  }
+
+  private fail(waiting: Waiting<Item, Result>, error: unknown): void {
+    waiting.reject(error);
+    this.admitNext(waiting.key);
+  }
+
+  private admitNext(key: string): void {
+    const next = this.behind.get(key)?.shift();
+    if (next) this.enqueue(next);
+    else this.behind.delete(key);
+  }
+}

@@ -1,0 +1,40 @@
+import type { Recipient, Store } from '#contract/entities';
+import * as field from '#contract/fields';
+import type { ResolvedCode } from '#contract/routes/money';
+import type { Database } from '../../db/database';
+import { parseJpqr } from '../../formats/jpqr';
+import { Refused } from '../../refusal';
+
+export async function lookUpRecipient(
+  db: Database,
+  memberId: string,
+  memberNo: string | undefined,
+): Promise<Recipient> {
+  const recipient = await db.call<Recipient | null>('look_up_recipient', memberId, memberNo);
+  if (!recipient) throw new Refused({ code: 'MEMBER_NOT_FOUND' });
+  return recipient;
+}
+
+/** Says whose code was scanned or typed. A name always comes from us, never from the code. */
+export async function resolveCode(
+  db: Database,
+  memberId: string,
+  scanned: string,
+): Promise<ResolvedCode> {
+  const code = scanned.trim();
+
+  if (code.startsWith(field.receiveCodePrefix)) {
+    const memberNo = field.memberNo.safeParse(code.slice(field.receiveCodePrefix.length)).data;
+    return { kind: 'member', ...(await lookUpRecipient(db, memberId, memberNo)) };
+  }
+
+  const jpqr = parseJpqr(code);
+  const storeCode = jpqr ? undefined : field.storeCode.safeParse(code).data;
+  const resolved = await db.call<{ store: Store; couponAvailable: number }>(
+    'resolve_store',
+    memberId,
+    storeCode,
+    jpqr?.jpqrId,
+  );
+  return { kind: 'store', ...resolved, amount: jpqr?.amount };
+}

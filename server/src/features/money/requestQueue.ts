@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import type { RecordedRefusal } from '#contract/errors';
+import type { Database } from '../../db/database';
+import { Refused } from '../../refusal';
+import type { SignedIn } from '../../security/tokens';
+import { Batcher } from './batcher';
+
+type MemberRequestKind =
+  'charge' | 'payment' | 'transfer' | 'return' | 'coupon_purchase' | 'pay_token';
+type StoreRequestKind = 'redemption' | 'refund';
+
+interface RequestResult {
+  busy: boolean;
+  refusal: RecordedRefusal | null;
+  answer: string;
+}
+
+type MoneyHandler<Caller> = (call: {
+  caller: Caller;
+  body: { clientTxId: string };
+}) => Promise<string>;
+
+function requestQueue(
+  db: Database,
+  runner: 'run_member_requests' | 'run_store_requests',
+  kind: MemberRequestKind | StoreRequestKind,
+): (key: string, request: object) => Promise<string> {
+  const batcher = new Batcher((requests: object[]) =>
+    db.query(sql<RequestResult>`
+      select busy, refusal, answer::text from ${sql.ref(runner)}(${kind}, ${JSON.stringify(requests)})
+    `),
+  );
+  return async (key, request) => {
+    const { refusal, answer } = await batcher.submit(key, request);
+    if (refusal) throw new Refused(refusal);
+    return answer;
+  };
+}
+
+export function memberRequests(db: Database, kind: MemberRequestKind): MoneyHandler<SignedIn> {
+  const submit = requestQueue(db, 'run_member_requests', kind);
+  return ({ caller, body: { clientTxId, ...body } }) =>
+    submit(caller.memberId, {
+      member_id: caller.memberId,
+      sign_in_id: caller.signInId,
+      client_tx_id: clientTxId,
+      body,
+    });
+}
+
+export function storeRequests(db: Database, kind: StoreRequestKind): MoneyHandler<string> {
+  const submit = requestQueue(db, 'run_store_requests', kind);
+  return ({ caller: key, body: { clientTxId, ...body } }) =>
+    submit(key + clientTxId, { key, client_tx_id: clientTxId, body });
+}

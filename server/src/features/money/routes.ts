@@ -1,0 +1,39 @@
+import type { Outcome, Transaction } from '#contract/entities';
+import { moneyRoutes } from '#contract/routes/money';
+import type { Context } from '../../context';
+import { readPage } from '../../db/paging';
+import type { Router } from '../../http/router';
+import { found } from '../../refusal';
+import { lookUpRecipient, resolveCode } from './codes';
+import { memberRequests } from './requestQueue';
+
+export function addMoneyRoutes(router: Router, { db }: Context): void {
+  router.onMoney(moneyRoutes.charge, memberRequests(db, 'charge'));
+  router.onMoney(moneyRoutes.pay, memberRequests(db, 'payment'));
+  router.onMoney(moneyRoutes.transfer, memberRequests(db, 'transfer'));
+  router.onMoney(moneyRoutes.returnMoney, memberRequests(db, 'return'));
+  router.onMoney(moneyRoutes.buyCoupons, memberRequests(db, 'coupon_purchase'));
+  router.onMoney(moneyRoutes.issuePayToken, memberRequests(db, 'pay_token'));
+
+  router.on(moneyRoutes.transaction, async ({ caller, params }) =>
+    found(await db.call<Outcome | null>('member_outcome', caller.memberId, params.clientTxId)),
+  );
+
+  router.on(moneyRoutes.abandon, ({ caller, params }) =>
+    db.call<Outcome>('abandon_member_request', caller.memberId, params.clientTxId),
+  );
+
+  router.on(moneyRoutes.history, ({ caller, query: { type, cursor, limit } }) =>
+    readPage(limit, async (count) => ({
+      items: await db.list<Transaction>('history', caller.memberId, type, cursor, count),
+    })),
+  );
+
+  router.on(moneyRoutes.resolveCode, ({ caller, body }) =>
+    resolveCode(db, caller.memberId, body.code),
+  );
+
+  router.on(moneyRoutes.lookUpMember, ({ caller, params }) =>
+    lookUpRecipient(db, caller.memberId, params.memberNo),
+  );
+}

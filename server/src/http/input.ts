@@ -1,0 +1,26 @@
+import type { z } from 'zod';
+import { limits } from '#contract/limits';
+import { invalidField, Refused } from '../refusal';
+
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
+}
+
+/** Checks and normalises one part of a request, naming every field that is wrong. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  if (isDeeperThan(limits.maxBodyDepth, input)) {
+    throw invalidField('body', `Must not nest deeper than ${limits.maxBodyDepth} levels`);
+  }
+  const parsed = schema.safeParse(input ?? {});
+  if (parsed.success) return parsed.data;
+
+  const problems = parsed.error.issues.map(({ path, message }): [string, string] => [
+    String(path[0] ?? 'body'),
+    message,
+  ]);
+  throw new Refused({ code: 'INVALID_REQUEST', fields: Object.fromEntries(problems.reverse()) });
+}

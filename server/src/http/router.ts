@@ -1,0 +1,97 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Route, RouteAnswer, RouteInput } from '#contract/routes/route';
+import type { Context } from '../context';
+import { wellFormedStoreKey, type KeyHolder } from '../security/callers';
+import type { SignedIn } from '../security/tokens';
+import type { Gate } from './gate';
+import { parseInput } from './input';
+import { readUpload } from './upload';
+
+interface VerifiedCaller {
+  public: undefined;
+  member: SignedIn;
+  store: KeyHolder;
+}
+
+interface ClaimedCaller {
+  public: undefined;
+  member: SignedIn;
+  store: string;
+}
+
+type Call<R extends Route, Caller> = RouteInput<R> & {
+  caller: Caller;
+  request: FastifyRequest;
+} & (R extends { file: string } ? { file: Buffer } : unknown);
+
+type Answer<R extends Route> = R extends { answer: unknown } ? RouteAnswer<R> : void;
+
+const bearerOf = (request: FastifyRequest): string =>
+  request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+
+/** Serves the contract's routes: checks the caller, then the input, then runs the handler. */
+export class Router {
+  constructor(
+    private readonly app: FastifyInstance,
+    private readonly context: Context,
+    private readonly gate: Gate,
+  ) {}
+
+  on<R extends Route>(
+    route: R,
+    handle: (call: Call<R, VerifiedCaller[R['access']]>) => Answer<R> | Promise<Answer<R>>,
+  ): void {
+    const { callers } = this.context;
+    const identify = {
+      public: () => undefined,
+      member: (token: string) => callers.member(token),
+      store: (key: string) => callers.store(key),
+    };
+    this.add(route, identify[route.access], handle);
+  }
+
+  /**
+   * For a money call, whose SQL checks the credential in the same transaction that moves the money,
+   * and writes the answer's JSON.
+   */
+  onMoney<R extends Route>(
+    route: R,
+    handle: (call: Call<R, ClaimedCaller[R['access']]>) => Promise<string>,
+  ): void {
+    const { tokens } = this.context;
+    const readToken = (token: string): SignedIn => tokens.readAccessToken(token);
+    this.add(route, route.access === 'store' ? wellFormedStoreKey : readToken, handle);
+  }
+
+  private add(
+    route: Route,
+    identify: (credential: string) => unknown,
+    handle: (call: never) => unknown,
+  ): void {
+    const serve = async (request: FastifyRequest): Promise<unknown> => {
+      const caller = await identify(bearerOf(request));
+      const answer = (body: unknown, file?: Buffer): unknown =>
+        handle({
+          caller,
+          request,
+          file,
+          params: route.params && parseInput(route.params, request.params),
+          query: route.query && parseInput(route.query, request.query),
+          body: route.body && parseInput(route.body, body),
+        } as never);
+      return route.file ? readUpload(request, route.file, answer) : answer(request.body);
+    };
+
+    this.app.route({
+      method: route.method,
+      url: route.path,
+      handler: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        const answer = await this.gate.pass(() => serve(request));
+        if (!route.answer) return reply.code(204).send();
+        reply.type('application/json; charset=utf-8');
+        return answer;
+      },
+    });
+  }
+}

@@ -1,0 +1,63 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server, type Socket } from 'socket.io';
+import type { MemberEvents, StoreEvents } from '#contract/events';
+import { storeKeyPrefix } from '#contract/fields';
+import { Refused } from '../refusal';
+import type { Callers } from '../security/callers';
+
+type Events = MemberEvents & StoreEvents;
+export type Sockets = Server<Record<string, never>, Events>;
+
+interface Admission {
+  /** The member or store, and the sign-in or key: announcements name these. */
+  rooms: string[];
+  expiresAtMs?: number;
+}
+
+async function admit(callers: Callers, socket: Socket): Promise<Admission> {
+  const { token } = socket.handshake.auth;
+  const credential = typeof token === 'string' ? token : '';
+
+  if (credential.startsWith(storeKeyPrefix)) {
+    const { storeId, keyId } = await callers.store(credential);
+    return { rooms: [storeId, keyId] };
+  }
+  const { memberId, signInId, exp } = await callers.member(credential);
+  return { rooms: [memberId, signInId], expiresAtMs: exp * 1000 };
+}
+
+/** One namespace for phones and tills. Clients only listen, so they may send almost nothing. */
+export function serveSockets(httpServer: HttpServer, callers: Callers): Sockets {
+  const sockets: Sockets = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 4096 });
+
+  sockets.use((socket, next) => {
+    admit(callers, socket).then(
+      (admission) => {
+        socket.data = admission;
+        next();
+      },
+      (error) => next(new Error(error instanceof Refused ? 'UNAUTHENTICATED' : 'UNAVAILABLE')),
+    );
+  });
+
+  sockets.on('connection', (socket) => {
+    const { rooms, expiresAtMs } = socket.data as Admission;
+    void socket.join(rooms);
+    // Access that ended between the check and the join was announced to nobody.
+    admit(callers, socket).catch(() => socket.conn.close());
+
+    if (expiresAtMs) {
+      const expiry = setTimeout(() => socket.conn.close(), expiresAtMs - Date.now());
+      socket.once('disconnect', () => clearTimeout(expiry));
+    }
+  });
+
+  return sockets;
+}
+
+/** Closes the transport, which a client answers by reconnecting and reading what it missed. */
+export function dropConnections(sockets: Sockets, room?: string): void {
+  const { sockets: connected, adapter } = sockets.sockets;
+  const ids = room === undefined ? connected.keys() : (adapter.rooms.get(room) ?? []);
+  for (const id of [...ids]) connected.get(id)?.conn.close();
+}

@@ -1,0 +1,23 @@
+import type { RecordedRefusal } from '#contract/errors';
+
+/** A definite no, which the HTTP layer answers with a 4xx. */
+export class Refused extends Error {
+  constructor(
+    readonly refusal: RecordedRefusal,
+    message: string = refusal.code,
+  ) {
+    super(message);
+  }
+}
+
+export function invalidField(name: string, problem: string): Refused {
+  return new Refused({ code: 'INVALID_REQUEST', fields: { [name]: problem } });
+}
+
+export function found<Value>(value: Value | null | undefined): Value {
+  if (value === null || value === undefined) throw new Refused({ code: 'NOT_FOUND' });
+  return value;
+}
+
+/** No answer for now: the HTTP layer says 503, and the client asks again. */
+export class Overloaded extends Error {}

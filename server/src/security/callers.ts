@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { storeKeyPrefix } from '#contract/fields';
+import type { Database } from '../db/database';
+import { Refused } from '../refusal';
+import type { SignedIn, Tokens } from './tokens';
+
+export interface KeyHolder {
+  storeId: string;
+  keyId: string;
+}
+
+const storeKeyShape = new RegExp(`^${storeKeyPrefix}[0-9a-f]{64}$`);
+const unauthenticated = (): Refused => new Refused({ code: 'UNAUTHENTICATED' });
+
+export function wellFormedStoreKey(credential: string): string {
+  if (!storeKeyShape.test(credential)) throw unauthenticated();
+  return credential;
+}
+
+/** Says who holds a credential, as of now. */
+export class Callers {
+  constructor(
+    private readonly db: Database,
+    private readonly tokens: Tokens,
+  ) {}
+
+  async member(accessToken: string): Promise<SignedIn & { exp: number }> {
+    const member = this.tokens.readAccessToken(accessToken);
+    if (await this.db.call<boolean>('is_signed_in', member.memberId, member.signInId))
+      return member;
+    throw unauthenticated();
+  }
+
+  async store(key: string): Promise<KeyHolder> {
+    const [holder] = await this.db.query(sql<KeyHolder>`
+      select store_id as "storeId", id as "keyId" from live_store_key(${wellFormedStoreKey(key)})
+    `);
+    if (!holder) throw unauthenticated();
+    return holder;
+  }
+}

@@ -1,0 +1,64 @@
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
+import { limits } from '#contract/limits';
+import { Refused } from '../refusal';
+import type { Keys } from './keys';
+
+/** What a token says. Whether the sign-in still holds is the database's to say. */
+export interface SignedIn {
+  memberId: string;
+  signInId: string;
+  generation: number;
+}
+
+type Verified = SignedIn & { exp: number };
+
+export interface Tokens {
+  issue(signedIn: SignedIn): { accessToken: string; refreshToken: string };
+  readAccessToken(token: string): Verified;
+  readRefreshToken(token: string): Verified;
+}
+
+const cachedAccessTokens = 20_000;
+
+function tokenReader(key: Buffer): (token: string) => Verified {
+  const verify = createVerifier({ key, algorithms: ['HS256'] });
+  return (token) => {
+    try {
+      return verify(token) as Verified;
+    } catch (error) {
+      throw error instanceof TokenError ? new Refused({ code: 'UNAUTHENTICATED' }) : error;
+    }
+  };
+}
+
+/** Checking a signature for each call would be a large part of a payment's cost. */
+function cached(read: (token: string) => Verified): (token: string) => Verified {
+  const cache = new LRUCache<string, Verified>({ max: cachedAccessTokens });
+  return (token) => {
+    const known = cache.get(token);
+    if (known && Date.now() < known.exp * 1000) return known;
+    const verified = read(token);
+    cache.set(token, verified);
+    return verified;
+  };
+}
+
+export function createTokens(keys: Keys, accessTokenSeconds: number): Tokens {
+  const accessKey = keys.for('access tokens');
+  const refreshKey = keys.for('refresh tokens');
+  const signAccess = createSigner({ key: accessKey, expiresIn: accessTokenSeconds * 1000 });
+  const signRefresh = createSigner({
+    key: refreshKey,
+    expiresIn: limits.refreshTokenSeconds * 1000,
+  });
+
+  return {
+    issue: (signedIn) => ({
+      accessToken: signAccess(signedIn),
+      refreshToken: signRefresh(signedIn),
+    }),
+    readAccessToken: cached(tokenReader(accessKey)),
+    readRefreshToken: tokenReader(refreshKey),
+  };
+}

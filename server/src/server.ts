@@ -1,0 +1,114 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import type { Context } from './context';
+import { Database } from './db/database';
+import type { DatabaseHost } from './db/locate';
+import { addProfileRoutes } from './features/accounts/profileRoutes';
+import { addSignInRoutes } from './features/accounts/signInRoutes';
+import { applyGatewayAnswer } from './features/bank/answers';
+import { addCatalogRoutes } from './features/catalog/routes';
+import { addMerchantRoutes } from './features/merchant/routes';
+import { addMoneyRoutes } from './features/money/routes';
+import { addRegionRoutes, regionConfigOf } from './features/region/routes';
+import { BankGateway } from './gateways/bankGateway';
+import { callbackPath, gatewayAnswer } from './gateways/bankProtocol';
+import type { SendMessage } from './gateways/messages';
+import { SignedMessages } from './gateways/signedMessages';
+import { createApp } from './http/createApp';
+import { Gate } from './http/gate';
+import { listenOn } from './http/listenOn';
+import { servePages } from './http/pages';
+import { Router } from './http/router';
+import { startWorker } from './jobs/worker';
+import { webRoot } from './paths';
+import { relayAnnouncements } from './realtime/announcements';
+import { serveSockets } from './realtime/sockets';
+import { Callers } from './security/callers';
+import { loadKeys } from './security/keys';
+import { createTokens } from './security/tokens';
+import type { Mode, ServerSettings } from './settings';
+
+/** All that differs between the sandbox and live mode. */
+export interface Surroundings {
+  mode: Mode;
+  sendMessage(db: Database): SendMessage;
+  /** A path as the gateway's address means one on this same server. */
+  gateway(context: Context): { url: string; secret: string };
+  extend?(app: FastifyInstance, router: Router, context: Context): Promise<void>;
+}
+
+export interface RunningServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** Bounded waits: a request that cannot be served soon gets a 503, and its client asks again. */
+const poolOptions = {
+  max: 24,
+  idleTimeoutMillis: 300_000,
+  connectionTimeoutMillis: 10_000,
+  lock_timeout: 3_000,
+};
+
+/** Serves a migrated database. */
+export async function startServer(
+  settings: ServerSettings,
+  host: DatabaseHost,
+  surroundings: Surroundings,
+): Promise<RunningServer> {
+  const { mode } = surroundings;
+  const db = new Database(host.url, poolOptions);
+  const keys = await loadKeys(db, mode);
+  const tokens = createTokens(keys, settings.ACCESS_TOKEN_SECONDS);
+  const context: Context = {
+    db,
+    keys,
+    tokens,
+    callers: new Callers(db, tokens),
+    config: regionConfigOf(settings, mode),
+    sendMessage: surroundings.sendMessage(db),
+  };
+  await db.query(sql`update region set pay_token_prefix = ${settings.PAY_TOKEN_PREFIX}`);
+
+  const app = createApp({ logLevel: settings.LOG_LEVEL, trustedProxies: settings.TRUSTED_PROXIES });
+  const metrics =
+    settings.METRICS_PORT === undefined
+      ? undefined
+      : (await import('./http/metrics')).measure(app, db);
+
+  const router = new Router(app, context, new Gate(settings.MAX_REQUESTS_IN_FLIGHT));
+  addRegionRoutes(router, context);
+  addSignInRoutes(router, context);
+  addProfileRoutes(router, context);
+  addMoneyRoutes(router, context);
+  addCatalogRoutes(router, context);
+  addMerchantRoutes(router, context);
+  app.register(servePages, { mode, webRoot });
+  await surroundings.extend?.(app, router, context);
+
+  const gateway = surroundings.gateway(context);
+  const gatewayMessages = new SignedMessages(gateway.secret);
+  gatewayMessages.receive(app, callbackPath, gatewayAnswer, async (answer) => {
+    await applyGatewayAnswer(db, app.log, answer);
+    return {};
+  });
+
+  const sockets = serveSockets(app.server, context.callers);
+  await relayAnnouncements(host.listen, db, sockets, app.log);
+
+  if (metrics) await listenOn(metrics, settings.METRICS_HOST, settings.METRICS_PORT ?? 0);
+  const url = await listenOn(app, settings.HOST, settings.PORT);
+  const bank = new BankGateway(new URL(gateway.url, url).href, gatewayMessages);
+  const worker = await startWorker(context, bank, host, app.log);
+
+  return {
+    url,
+    async stop() {
+      await worker.stop();
+      sockets.engine.close();
+      await app.close();
+      await metrics?.close();
+      await db.close();
+    },
+  };
+}
