@@ -1,0 +1,46 @@
+import { observer } from 'mobx-react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../src/components/Button';
+import { Text } from '../../src/components/Text';
+import { space, useTheme } from '../../src/components/theme';
+import { pageLanguage, switchLanguage } from '../browser/language';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+}
+
+export const PageHeader = observer(function PageHeader({ title, subtitle }: Props) {
+  const { colors } = useTheme();
+  const otherLanguage = pageLanguage() === 'ja' ? 'English' : '日本語';
+  return (
+    <View
+      role="banner"
+      style={[styles.header, { backgroundColor: colors.card, borderColor: colors.line }]}
+    >
+      <View style={styles.words}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color="quiet" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <Button variant="plain" icon="web" label={otherLanguage} onPress={switchLanguage} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    paddingRight: space.xs,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+  },
+  words: { flex: 1 },
+});
