@@ -11,6 +11,6 @@ export default defineConfig({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1500,
-    rolldownOptions: { input: ['web/index.html'] },
+    rolldownOptions: { input: ['web/index.html', 'web/till.html', 'web/sandbox/index.html'] },
   },
 });
