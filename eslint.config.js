@@ -4,14 +4,14 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const tests = ['tests/**', '**/*.test.*'];
+const tests = ['tests/**', 'bench/**', '**/*.test.*'];
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', '.data', 'android', 'ios', 'test-results']),
   js.configs.recommended,
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
-    files: ['{contract,src,server,till,web,bench}/**/*.{ts,tsx}'],
+    files: ['{contract,src,server,till,web}/**/*.{ts,tsx}'],
     ignores: tests,
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },

@@ -10,7 +10,10 @@ export function findPostgres() {
   const debian = '/usr/lib/postgresql';
   const versions = existsSync(debian) ? readdirSync(debian).sort((a, b) => b - a) : [];
   return [...onPath(), ...versions.map((version) => path.join(debian, version, 'bin'))].find(
-    (folder) => ['initdb', 'postgres'].every((name) => existsSync(path.join(folder, name))),
+    (folder) =>
+      ['initdb', 'postgres', 'pgbench', 'pg_dump'].every((name) =>
+        existsSync(path.join(folder, name)),
+      ),
   );
 }
 

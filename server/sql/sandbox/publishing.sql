@@ -66,6 +66,13 @@ begin
   select place, (sandbox.create_store(store) ->> 'id')::uuid
   from jsonb_array_elements(p_stores) with ordinality _ (store, place);
 
+  -- Fictional accounts, so that a day can be settled.
+  insert into payer_account
+  values (true, '1', '9999', '001', 'current', '0000001', 'コモレビペイ', 'コモレビ', 'ホンテン');
+  insert into payout_accounts
+  select id, '9999', '001', 'ordinary', right(store_code, 7), kana_name, 'コモレビ', 'ホンテン'
+  from stores where active;
+
   perform sandbox.create_offer(offer || jsonb_build_object(
     'saleStart', japan_day_start(v_today + (offer -> 'saleStartDays')::integer) + interval '10 hours',
     'saleEnd', japan_day_start(v_today + (offer -> 'saleEndDays')::integer) + interval '23:59:59',

@@ -5,7 +5,10 @@ type ReadStatement = (after: string | null) => Promise<StatementPage>;
 
 /** Names every difference in the books, and between them and the bank's. Safe beside a server. */
 export async function audit(db: Database, readStatement: ReadStatement): Promise<string[]> {
-  const problems = [await db.list<string>('audit_ledger'), await db.list<string>('audit_records')];
+  const problems: string[][] = [];
+  for (const check of ['audit_ledger', 'audit_records', 'audit_payouts']) {
+    problems.push(await db.list(check));
+  }
 
   const startedAt = await db.call<Date>('clock_timestamp');
   let after: string | null = null;
