@@ -11,6 +11,8 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** In place of the usual limit. */
+  maxBodyBytes?: number;
   /** The body is a multipart form, with a file under this name beside the fields. */
   file?: string;
   /** Without one, the answer is 204. */

@@ -85,6 +85,8 @@ export const sandboxRoutes = {
     path: '/sandbox/offers',
     access: 'public',
     summary: 'Make a coupon offer, on sale from now for 30 days unless dates are given',
+    // Room for 50,000 store ids.
+    maxBodyBytes: 2 * 1024 * 1024,
     body: z.object({
       issuer: label.optional(),
       title: label.optional(),

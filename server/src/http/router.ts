@@ -85,6 +85,7 @@ export class Router {
     this.app.route({
       method: route.method,
       url: route.path,
+      bodyLimit: route.maxBodyBytes,
       handler: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         const answer = await this.gate.pass(() => serve(request));
