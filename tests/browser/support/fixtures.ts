@@ -1,0 +1,113 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { SignIn } from '#contract/routes/account';
+import { startSandbox, type Sandbox } from '../../support/sandbox';
+import { writeCameraVideo } from './cameraVideo';
+import { chromiumOptions } from './chromium';
+import { openAppIn } from './signIn';
+
+export { expect };
+export { expectAccessible } from './accessibility';
+
+/** For `test.use` or `newDevice`. */
+export const cameraDenied = { permissions: [] };
+
+interface WorkerFixtures {
+  /** A real server, shared by one worker's tests in turn. Its clock only moves forward. */
+  sandbox: Sandbox;
+  cameraVideo: string;
+}
+
+interface TestFixtures {
+  /** Opens the app in `page`, or in another device's page, signed in if a member is given. */
+  openApp: (member?: SignIn, device?: Page) => Promise<Page>;
+  /** A page that shares no storage with the others: a second phone, or a till. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Puts a QR code in front of every camera that opens from now on. */
+  showToCamera: (text?: string) => void;
+  /** Kills the server, runs the steps, and starts it again on the same port and data. */
+  whileServerIsDown: (steps: () => Promise<unknown>) => Promise<void>;
+  /** Fails the test if a page threw an error or broke its content security policy. */
+  watchForFaults: (page: Page) => void;
+}
+
+/* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from this pattern. */
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  sandbox: [
+    async ({}, use) => {
+      const sandbox = await startSandbox();
+      await use(sandbox);
+      await sandbox.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  cameraVideo: [
+    async ({}, use) => {
+      const folder = mkdtempSync(path.join(tmpdir(), 'qrpay-camera-'));
+      const video = path.join(folder, 'camera.y4m');
+      writeCameraVideo(video);
+      await use(video);
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  launchOptions: [({ cameraVideo }, use) => use(chromiumOptions(cameraVideo)), { scope: 'worker' }],
+
+  baseURL: async ({ sandbox }, use) => {
+    await sandbox.setBank('ok');
+    await use(sandbox.url);
+  },
+
+  watchForFaults: async ({}, use) => {
+    const faults: string[] = [];
+    await use((page) => {
+      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+      page.on('console', (line) => {
+        if (line.text().includes('Content Security Policy')) faults.push(line.text());
+      });
+    });
+    expect(faults).toEqual([]);
+  },
+
+  page: async ({ page, watchForFaults }, use) => {
+    watchForFaults(page);
+    await use(page);
+  },
+
+  newDevice: async ({ browser, watchForFaults }, use) => {
+    const devices: Page[] = [];
+    await use(async (options) => {
+      const device = await (await browser.newContext(options)).newPage();
+      watchForFaults(device);
+      devices.push(device);
+      return device;
+    });
+    await Promise.all(devices.map((device) => device.context().close()));
+  },
+
+  openApp: ({ page, sandbox }, use) =>
+    use(async (member, device = page) => {
+      await openAppIn(device, sandbox.url, member);
+      return device;
+    }),
+
+  showToCamera: async ({ cameraVideo }, use) => {
+    await use((text) => writeCameraVideo(cameraVideo, text));
+    writeCameraVideo(cameraVideo);
+  },
+
+  whileServerIsDown: ({ sandbox }, use) =>
+    use(async (steps) => {
+      const settings = { DATABASE_URL: sandbox.databaseUrl, PORT: new URL(sandbox.url).port };
+      await sandbox.stop('SIGKILL');
+      try {
+        await steps();
+      } finally {
+        Object.assign(sandbox, await startSandbox(settings));
+      }
+    }),
+});
