@@ -1,4 +1,4 @@
--- The operator role can use the ops schema and nothing else. Applied after every migration.
+-- The operator role works through the ops schema, and cannot reach the tables behind it.
 
 -- Roles belong to the whole cluster, so another database may be making this one right now.
 do $$
@@ -30,6 +30,9 @@ revoke all on all functions in schema public, ops from public;
 grant usage on schema ops to qrpay_operator;
 grant select on all tables in schema ops to qrpay_operator;
 grant execute on all functions in schema ops to qrpay_operator;
+
+-- The commands check that the database is of their version.
+grant select (mode, sql_digest) on region to qrpay_operator;
 
 -- A view calls its functions as the reader. These only compute, and read no table.
 grant execute on function balance_of, japan_day, offer_status, random_bits, receipt_no, store_code_key

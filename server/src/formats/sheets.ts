@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import Encoding from 'encoding-japanese';
 import type { Cell, Worksheet } from 'exceljs';
 import maxBy from 'lodash/maxBy.js';
@@ -31,14 +31,23 @@ export async function readSheets(path: string): Promise<Sheet[]> {
 }
 
 function readCsv(path: string, bytes: Buffer): Row[] {
-  const from = Encoding.detect(bytes, ['UTF16', 'UTF8', 'SJIS']);
+  const from = Encoding.detect(bytes, ['UTF8', 'SJIS', 'UTF16']);
   const text = from && Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
   if (bytes.length > 0 && (!text || text.includes('\0'))) {
     throw new Error(`${path} is not text in UTF-8 or Shift_JIS. Save it as .xlsx or "CSV UTF-8".`);
   }
   const lines = (text || '').replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
   const options = { delimiter: findSeparator(lines), relaxColumnCount: true, trim: true };
-  return filled(parse(lines, options).map((cells, index) => ({ number: index + 1, cells })));
+  try {
+    return filled(parse(lines, options).map((cells, index) => ({ number: index + 1, cells })));
+  } catch (cause) {
+    if (!(cause instanceof CsvError)) throw cause;
+    throw new Error(
+      `Row ${Number(cause.records) + 1} of ${path} has a stray quotation mark. ` +
+        'Put such a cell in quotes, and double the marks inside it: "The ""Best"" Cafe".',
+      { cause },
+    );
+  }
 }
 
 /** The separator is the one on the most lines: a title or a comma in an address cannot win. */

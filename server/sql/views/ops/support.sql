@@ -50,6 +50,3 @@ from store_keys key join stores store on store.id = store_id;
 
 create or replace view ops.log as
 select id, logged_at, operator, login, action, subject, details from operator_log;
-
-create or replace view ops.region as
-select mode from region;

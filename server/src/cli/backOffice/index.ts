@@ -1,5 +1,17 @@
 import type { Command } from 'commander';
+import { addKycCommand } from './kyc';
+import { addReportCommand } from './report';
+import { addSettleCommand } from './settle';
+import { addSqlCommand } from './sql';
+import { addStickersCommand } from './stickers';
+import { addStoresCommand } from './stores';
 
+/** Each command loads its libraries only when it runs, so that the server starts without them. */
 export function addBackOfficeCommands(program: Command): void {
-  program.command('stores').description('manage the list of stores');
+  addSqlCommand(program);
+  addStoresCommand(program);
+  addStickersCommand(program);
+  addKycCommand(program);
+  addSettleCommand(program);
+  addReportCommand(program);
 }

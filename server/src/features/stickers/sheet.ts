@@ -18,7 +18,8 @@ const style = `
     width: 95mm; height: 135mm; padding: 4mm; border: 0.2mm dashed #999; text-align: center; }
   header { padding: 3mm; border-radius: 3mm; background: #14513c; color: #fff; font-size: 11pt; }
   header strong { display: block; font-size: 16pt; }
-  h1 { flex: 1; align-content: center; font-size: 19pt; line-height: 1.2; overflow-wrap: anywhere; }
+  h1 { flex: 1; align-content: center; font-size: 19pt; line-height: 1.2;
+    overflow-wrap: anywhere; text-wrap: balance; }
   h1.long { font-size: 13pt; }
   h1.longest { font-size: 9pt; }
   svg { flex: none; width: 66mm; height: 66mm; margin: 0 auto; }
@@ -45,7 +46,7 @@ export async function* stickerSheet(
 async function sticker(region: string, { name, storeCode }: StickerStore): Promise<string> {
   // Level Q survives a quarter of the code being scratched or covered.
   const qrCode = await QRCode.toString(storeCode, { type: 'svg', errorCorrectionLevel: 'Q' });
-  const nameSize = name.length > 50 ? 'longest' : name.length > 24 ? 'long' : '';
+  const nameSize = name.length > 70 ? 'longest' : name.length > 24 ? 'long' : '';
   const typeable = storeCode.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
   return `<section>
 <header><strong>${escape(region)}</strong>読み取ってお支払い · Scan to pay</header>

@@ -48,7 +48,8 @@ export interface StoreList {
 const maxRows = 100_000;
 const rowsThatMayBeTheHeader = 30;
 const dittoMarks = new Set(['〃', '同上']);
-const footer = /^([※#]|注\s*[:：)）\d]|(合\s*計|総\s*計|小\s*計|計|以\s*上|total)([\s:：\d]|$))/i;
+const total = /^(合 ?計|総 ?計|小 ?計|計|以 ?上|total)[ :]*([\d,]+\D{0,8})?$/i;
+const noteOrSubheading = /^([※■◆●]|# |(注|出典|source|note) ?[:)\d]|【[^】]*】$|[^\p{L}\p{N}]+$)/iu;
 const accountFields = ['bankCode', 'branchCode', 'accountType', 'accountNumber', 'holderName'];
 
 /** Reads a town's list of stores. Rows that cannot be read come back as problems. */
@@ -63,6 +64,7 @@ export async function readStoreList(path: string, options: ListOptions): Promise
   if (!columns.has('name')) throw new Error(explainMissingName(path, sheet, header));
 
   const rows = sheet.rows.filter(({ number }) => number > (header?.number ?? 0));
+  if (rows.length === 0) throw new Error(`${path} has a header, but no stores below it.`);
   return { sheet: sheet.name, header, columns, ...readRows(rows, columns, header) };
 }
 
@@ -122,12 +124,11 @@ function readRows(
       const cell = tidy(cells[index] ?? '');
       if (cell) given[field] = dittoMarks.has(cell) ? above[field] : cell;
     }
-    const [first = '', ...others] = cells.filter(Boolean);
 
     if (header && cells.every((cell, index) => cell === (header.cells[index] ?? ''))) {
       skipped.push({ row, text: 'repeats the header' });
-    } else if (footer.test(first) && others.every((cell) => /^[\d,]+\D{0,3}$/.test(cell))) {
-      skipped.push({ row, text: `is a note or a total: ${first}` });
+    } else if (isNoStore(cells)) {
+      skipped.push({ row, text: `is a note or a total, and is left out: ${cells.find(Boolean)}` });
     } else if (width > 0 && cells.slice(width).some(Boolean)) {
       const text = 'has more cells than the header. Quote a cell with a comma, or add a heading';
       problems.push({ row, text });
@@ -141,6 +142,12 @@ function readRows(
   return { stores, skipped, problems };
 }
 
+function isNoStore(cells: string[]): boolean {
+  const [first = '', ...others] = cells.filter(Boolean).map((cell) => cell.normalize('NFKC'));
+  if (total.test(first)) return others.every((cell) => /^[\d,]+\D{0,8}$/.test(cell));
+  return others.length === 0 && noteOrSubheading.test(first);
+}
+
 function readDetails(
   given: Partial<Record<Field, string>>,
 ): { details: StoreDetails } | { problem: string } {
@@ -148,7 +155,8 @@ function readDetails(
   const { data, error } = storeCells.safeParse(given);
   if (error) {
     const faults = error.issues.map(({ path: [field], message }) => {
-      return `has the ${String(field)} "${given[field as Field]?.slice(0, 40)}". ${message}`;
+      const cell = JSON.stringify(given[field as Field]?.slice(0, 40));
+      return `has the ${String(field)} ${cell}. ${message}`;
     });
     return { problem: faults.join('; ') };
   }

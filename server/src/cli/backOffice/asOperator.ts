@@ -1,0 +1,21 @@
+import type { Database } from '../../db/database';
+import type { Operator } from '../../features/operator/Operator';
+import type { Mode } from '../../settings';
+
+/** Runs a command's job with the operator role's rights, in the name of whoever typed it. */
+export async function asOperator<Result>(
+  job: (operator: Operator, db: Database, mode: Mode) => Promise<Result>,
+): Promise<Result> {
+  const { withDatabase } = await import('../../db/locate');
+  const { Operator } = await import('../../features/operator/Operator');
+  const { OPERATOR, USER, USERNAME } = process.env;
+
+  return withDatabase(async (db, mode) => {
+    const client = await db.pool.connect();
+    try {
+      return await job(new Operator(client, OPERATOR || USER || USERNAME || ''), db, mode);
+    } finally {
+      client.release();
+    }
+  });
+}
