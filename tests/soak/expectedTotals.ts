@@ -1,0 +1,74 @@
+import type { Entry, Sale } from './journal';
+import { openingBalanceYen, type Town } from './town';
+
+/** Figures by name, such as "balance of member 12345678". */
+export type Totals = Map<string, number>;
+
+export const figure = {
+  balance: ({ memberNo }: { memberNo: string }) => `balance of member ${memberNo}`,
+  pending: ({ memberNo }: { memberNo: string }) => `pending amount of member ${memberNo}`,
+  coupons: ({ memberNo }: { memberNo: string }) => `coupon value of member ${memberNo}`,
+  takings: ({ storeCode }: { storeCode: string }) => `takings of store ${storeCode}`,
+  sales: ({ storeCode }: { storeCode: string }) => `count of sales at store ${storeCode}`,
+  sold: ({ id }: { id: string }) => `units sold of offer ${id}`,
+};
+
+export function add(totals: Totals, name: string, amount: number): void {
+  totals.set(name, (totals.get(name) ?? 0) + amount);
+}
+
+/** Adds up what the clients asked for and were told was done, each exactly once. */
+export function expectedTotals(town: Town, entries: Entry[]): Totals {
+  const totals: Totals = new Map();
+  for (const member of town.members) add(totals, figure.balance(member), openingBalanceYen);
+
+  type Share = Pick<Sale, 'amount' | 'couponAmount'>;
+  function spend(member: Sale['member'], { amount, couponAmount }: Share, sign: 1 | -1) {
+    add(totals, figure.balance(member), -sign * (amount - couponAmount));
+    add(totals, figure.coupons(member), -sign * couponAmount);
+  }
+  function take({ store, amount }: Pick<Sale, 'store' | 'amount'>, sign: 1 | -1) {
+    add(totals, figure.takings(store), sign * amount);
+    add(totals, figure.sales(store), sign);
+  }
+
+  for (const { intent, verdict } of entries) {
+    if (verdict.state !== 'booked') continue;
+    const bankAgreed = verdict.status === 'completed';
+
+    switch (intent.kind) {
+      case 'charge':
+        if (bankAgreed) add(totals, figure.balance(intent.member), intent.amount);
+        break;
+      case 'return':
+        if (bankAgreed) add(totals, figure.balance(intent.member), -intent.amount);
+        break;
+      case 'transfer':
+        add(totals, figure.balance(intent.member), -intent.amount);
+        add(totals, figure.balance(intent.recipient), intent.amount);
+        break;
+      case 'coupon purchase': {
+        const { member, offer, quantity } = intent;
+        add(totals, figure.balance(member), -offer.price * quantity);
+        add(totals, figure.coupons(member), offer.faceValue * quantity);
+        add(totals, figure.sold(offer), quantity);
+        break;
+      }
+      case 'payment':
+        spend(intent.member, intent, 1);
+        take(intent, 1);
+        break;
+      case 'pay token':
+        spend(intent.member, verdict, 1);
+        break;
+      case 'redemption':
+        take(intent, 1);
+        break;
+      case 'refund':
+        spend(intent.sale.member, intent.sale, -1);
+        take(intent.sale, -1);
+        break;
+    }
+  }
+  return totals;
+}
