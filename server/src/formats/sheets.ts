@@ -17,7 +17,9 @@ export interface Row {
 }
 
 const maxFileMegabytes = 20;
-const separators = [',', '\t', ';', '|'];
+const maxRows = 100_000;
+/** The comma comes last, and so loses a tie: it is the one that cells often hold. */
+const separators = ['\t', ';', '|', ','];
 const rowsThatShowTheSeparator = 50;
 
 /** Reads the visible sheets of an .xlsx workbook, or a CSV file, with every cell as text. */
@@ -37,13 +39,22 @@ function readCsv(path: string, bytes: Buffer): Row[] {
     throw new Error(`${path} is not text in UTF-8 or Shift_JIS. Save it as .xlsx or "CSV UTF-8".`);
   }
   const lines = (text || '').replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
-  const options = { delimiter: findSeparator(lines), relaxColumnCount: true, trim: true };
+  const rows: Row[] = [];
   try {
-    return filled(parse(lines, options).map((cells, index) => ({ number: index + 1, cells })));
+    parse(lines, {
+      delimiter: findSeparator(lines),
+      relaxColumnCount: true,
+      trim: true,
+      on_record(cells: string[]) {
+        if (rows.push({ number: rows.length + 1, cells }) > maxRows) throw tooManyRows(path);
+        return null;
+      },
+    });
+    return filled(rows);
   } catch (cause) {
     if (!(cause instanceof CsvError)) throw cause;
     throw new Error(
-      `Row ${Number(cause.records) + 1} of ${path} has a stray quotation mark. ` +
+      `Row ${rows.length + 1} of ${path} has a stray quotation mark. ` +
         'Put such a cell in quotes, and double the marks inside it: "The ""Best"" Cafe".',
       { cause },
     );
@@ -58,9 +69,12 @@ function findSeparator(text: string): string | undefined {
 
 async function readWorkbook(path: string, bytes: Buffer): Promise<Sheet[]> {
   const { default: Excel } = await import('exceljs');
+  // A drop-down list on a whole column would be expanded into a million cells.
+  const options = { maxRows, ignoreNodes: ['dataValidations'] };
   const workbook = await new Excel.Workbook().xlsx
-    .load(new Uint8Array(bytes).buffer)
-    .catch((cause: unknown) => {
+    .load(new Uint8Array(bytes).buffer, options)
+    .catch((cause: Error) => {
+      if (cause.message.startsWith('Max row count')) throw tooManyRows(path);
       throw new Error(
         `${path} is damaged, has a password, or is not a workbook. Save it again as .xlsx.`,
         { cause },
@@ -95,4 +109,8 @@ function shownText(cell: Cell): string {
 
 function filled(rows: Row[]): Row[] {
   return rows.filter(({ cells }) => cells.some(Boolean));
+}
+
+function tooManyRows(path: string): Error {
+  return new Error(`${path} has over ${maxRows} rows, counting blank ones. Make it shorter.`);
 }

@@ -24,16 +24,20 @@ export function planImport(list: StoreList, known: KnownStore[]): ImportPlan {
   const findByNumber = ({ storeCode, jpqrId }: StoreDetails): KnownStore | undefined =>
     (storeCode ? byCode.get(codeKey(storeCode)) : byJpqrId.get(jpqrId))?.[0];
 
-  const matched = new Set(stores.flatMap(({ details }) => findByNumber(details) ?? []));
-  const unclaimed = known.filter((store) => !matched.has(store));
+  const claimed = new Set(stores.map(({ details }) => findByNumber(details)));
+  const unclaimed = known.filter((store) => !claimed.has(store));
   const byNameAndPlace = indexBy(unclaimed, identify);
 
+  const matched = new Set<KnownStore>();
   const added: ImportPlan['added'] = [];
   const changed: ImportPlan['changed'] = [];
   for (const { row, details } of stores) {
     const numbered = findByNumber(details);
     const [store, twin] = numbered ? [numbered] : (byNameAndPlace.get(identify(details)) ?? []);
-    const problem = findConflict(details, store, twin, byJpqrId.get(details.jpqrId)?.[0]);
+    const problem =
+      store && matched.has(store)
+        ? `is the same store as an earlier row (${store.storeCode})`
+        : findConflict(details, store, twin, byJpqrId.get(details.jpqrId)?.[0]);
     const fields = store ? differences(details, store) : [];
     if (problem) problems.push({ row, text: problem });
     else if (!store) added.push({ row, details });

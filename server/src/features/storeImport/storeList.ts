@@ -45,7 +45,6 @@ export interface StoreList {
   problems: Remark[];
 }
 
-const maxRows = 100_000;
 const rowsThatMayBeTheHeader = 30;
 const dittoMarks = new Set(['〃', '同上']);
 const total = /^(合 ?計|総 ?計|小 ?計|計|以 ?上|total)[ :]*([\d,]+\D{0,8})?$/i;
@@ -56,9 +55,6 @@ const accountFields = ['bankCode', 'branchCode', 'accountType', 'accountNumber',
 export async function readStoreList(path: string, options: ListOptions): Promise<StoreList> {
   const sheet = chooseSheet(await readSheets(path), options);
   if (sheet.rows.length === 0) throw new Error(`${path} is empty.`);
-  if (sheet.rows.length > maxRows) {
-    throw new Error(`${path} has over ${maxRows} rows. Split it into smaller files.`);
-  }
   const header = findHeader(sheet, options);
   const columns = mapColumns(header?.cells ?? [], options.mapping);
   if (!columns.has('name')) throw new Error(explainMissingName(path, sheet, header));
@@ -116,6 +112,7 @@ function readRows(
   const skipped: Remark[] = [];
   const problems: Remark[] = [];
   const width = header?.cells.length ?? 0;
+  const nameHeading = tidy(header?.cells[columns.get('name') ?? 0] ?? '');
   let above: Partial<Record<Field, string>> = {};
 
   for (const { number: row, cells } of rows) {
@@ -125,7 +122,7 @@ function readRows(
       if (cell) given[field] = dittoMarks.has(cell) ? above[field] : cell;
     }
 
-    if (header && cells.every((cell, index) => cell === (header.cells[index] ?? ''))) {
+    if (given.name && given.name === nameHeading) {
       skipped.push({ row, text: 'repeats the header' });
     } else if (isNoStore(cells)) {
       skipped.push({ row, text: `is a note or a total, and is left out: ${cells.find(Boolean)}` });
