@@ -51,7 +51,12 @@ export function RadioList<Value>({ label, options, value, onChange }: Props<Valu
   );
 }
 
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segmented<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
   const { colors, isCramped } = useTheme();
   return (
     <View

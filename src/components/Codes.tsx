@@ -1,9 +1,10 @@
 import JsBarcode from 'jsbarcode';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { codeColors } from './theme';
+import { inFours } from '../utils/digits';
+import { codeColors, radius, space, useTheme } from './theme';
 
 interface Props {
   value: string;
@@ -45,4 +46,49 @@ export const Barcode = memo(function Barcode({ value, label, width }: Props) {
       </Svg>
     </View>
   );
+});
+
+/** A code's digits, for typing in by hand. They are as large as one line of `width` allows. */
+export function CodeDigits({
+  digits,
+  width,
+  testID,
+}: {
+  digits: string;
+  width: number;
+  testID?: string;
+}): ReactElement {
+  const text = inFours(digits);
+  const fontSize = Math.min(36, Math.floor(width / (text.length * 0.66)));
+  return (
+    <Text testID={testID} allowFontScaling={false} style={[styles.digits, { fontSize }]}>
+      {text}
+    </Text>
+  );
+}
+
+/** The white card that codes are shown on. */
+export function CodePaper({
+  minHeight,
+  children,
+}: {
+  minHeight?: number;
+  children: ReactNode;
+}): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.paper, { minHeight, borderColor: colors.line }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  digits: { color: codeColors.ink, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  paper: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingTop: space.l,
+    paddingBottom: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.panel,
+    backgroundColor: codeColors.paper,
+  },
 });

@@ -17,11 +17,18 @@ interface Flash {
   closeLabel?: string;
 }
 
+let waitsToBeClosed = false;
+
 export function showFlash(flash: Flash): void {
-  showMessage({ ...flash, message: flash.title, autoHide: flash.closeLabel === undefined });
+  waitsToBeClosed = flash.closeLabel !== undefined;
+  showMessage({ ...flash, message: flash.title, autoHide: !waitsToBeClosed });
 }
 
-export const hideFlash = hideMessage;
+/** Closes a message that waits for it. A passing one keeps its few seconds. */
+export function hideFlash(): void {
+  if (waitsToBeClosed) hideMessage();
+  waitsToBeClosed = false;
+}
 
 /** Mount once, after everything that a message should cover. */
 export function FlashHost(): ReactElement {

@@ -14,6 +14,7 @@ interface Props extends Pick<
   | 'autoFocus'
   | 'enterKeyHint'
   | 'inputMode'
+  | 'keyboardType'
   | 'placeholder'
   | 'secureTextEntry'
 > {

@@ -5,8 +5,8 @@ import { isRefusal, type Reply } from './http';
 
 /** The calls that find out what became of one clientTxId, for a member or for a store. */
 export interface Inquiry<Outcome> {
-  lookUp(): Promise<Reply<Outcome>>;
-  abandon(): Promise<Reply<Outcome>>;
+  lookUp: () => Promise<Reply<Outcome>>;
+  abandon: () => Promise<Reply<Outcome>>;
   /** Stops the asking, and leaves the outcome unknown. */
   signal?: AbortSignal;
 }

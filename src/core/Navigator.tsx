@@ -1,0 +1,57 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from '../components/accessibility';
+import { hideFlash } from '../components/Flash';
+import { useTheme } from '../components/theme';
+import type { Routes } from '../screens/routes';
+import { SupportScreen } from '../screens/settings/HelpScreens';
+
+export const Stack = createStackNavigator<Routes>();
+
+interface Props {
+  /** The screens that are open at first, from the bottom up. */
+  initial: (keyof Routes)[];
+  children: ReactNode;
+  ref?: Ref<NavigationContainerRef<Routes>>;
+  onReady?: () => void;
+}
+
+/** One stack of screens. Support can be reached from every one. */
+export function Navigator({ initial, children, ref, onReady }: Props): ReactElement {
+  const { colors, isDark } = useTheme();
+  const isStill = useReducedMotion() || Platform.OS === 'web';
+  // A refusal belongs to the screen that it was shown on.
+  useEffect(() => hideFlash, []);
+  return (
+    <NavigationContainer
+      ref={ref}
+      onReady={onReady}
+
+      initialState={{ routes: initial.map((name) => ({ name })) }}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.ground },
+      }}
+    >
+      <Stack.Navigator
+        screenListeners={{ blur: hideFlash, beforeRemove: hideFlash }}
+        screenOptions={{
+          headerShown: false,
+          animation: isStill ? 'none' : 'default',
+          cardStyle: { flex: 1 },
+        }}
+      >
+        {children}
+        <Stack.Screen name="Support" component={SupportScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

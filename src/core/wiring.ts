@@ -1,0 +1,80 @@
+import { reaction } from 'mobx';
+import { MoneyAttempt } from '../modules/attempt';
+import { Connection } from '../modules/connection';
+import { Coupons } from '../modules/coupons';
+import { History } from '../modules/history';
+import { LiveUpdates } from '../modules/live';
+import { Account, Member } from '../modules/member';
+import { PayCode } from '../modules/payCode';
+import { Preferences } from '../modules/preferences';
+import { Region } from '../modules/region';
+import { CodeLookup } from '../modules/scanning';
+import { Session } from '../modules/session';
+import type { AppModules, MemberModules } from '../modules/wiring';
+import { createHttp } from '../services/http';
+import { createSockets } from '../services/socket';
+import { serverUrl } from './settings';
+
+export interface Running<Modules> {
+  modules: Modules;
+  stop: () => void;
+}
+
+export function startApp(): Running<AppModules> {
+  const connection = new Connection(
+    createHttp(serverUrl, () => session.tokens?.accessToken ?? null),
+  );
+  const session: Session = new Session(connection.call);
+  const preferences = new Preferences();
+  const region = new Region(connection.call);
+
+  // The session comes last, because the first screen opens as soon as it is known.
+  void Promise.all([preferences.load(), region.restore()]).then(() => session.restore());
+  const stops = [
+    connection.watch(serverUrl),
+    reaction(
+      () => connection.isOnline,
+      (isOnline) => void (isOnline && region.config.refresh()),
+      { fireImmediately: true },
+    ),
+  ];
+  return {
+    modules: { connection, preferences, region, session },
+    stop: () => stops.forEach((stop) => stop()),
+  };
+}
+
+export function startMember(
+  { connection, preferences, session }: AppModules,
+  userId: string,
+): Running<MemberModules> {
+  const { call } = session;
+  const stopping = new AbortController();
+  const member = new Member(userId, call, connection.clock, preferences);
+  const attempt = new MoneyAttempt(member, call, stopping.signal);
+  const history = new History(call);
+  const live = new LiveUpdates({ attempt, connection, history, member, session });
+  const payCode = new PayCode(attempt, connection);
+
+  void member.restore();
+  void member.refresh();
+  void attempt.restore();
+  const stops = [live.watch(createSockets(serverUrl)), payCode.watch()];
+  return {
+    modules: {
+      account: new Account(member, session, preferences),
+      attempt,
+      coupons: new Coupons(call, connection.clock),
+      history,
+      live,
+      lookup: new CodeLookup(member, call),
+      member,
+      payCode,
+    },
+    stop: () => {
+      stopping.abort();
+      stops.forEach((stop) => stop());
+      if (session.tokens === null) member.forget();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { MoneyAttempt, type MoneyAction, type Order } from './MoneyAttempt';

@@ -1,0 +1,1 @@
+export { Coupons, endsSoon, maxQuantity } from './Coupons';

@@ -1,0 +1,3 @@
+export { describeOutcome } from './describeOutcome';
+export { describeTransaction } from './describeTransaction';
+export { History, historyFilters } from './History';

@@ -1,0 +1,64 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import type { Page } from '#contract/routes/route';
+import type { Reply } from '../../services/http';
+
+/** A list that grows a page at a time. A late answer never replaces a newer one. */
+export class PagedList<Item extends { id: string }> {
+  items: Item[] = [];
+  state: 'loading' | 'ready' | 'failed' = 'loading';
+  more: 'idle' | 'loading' | 'failed' = 'idle';
+  private nextCursor: string | null = null;
+  private latestRequest = 0;
+
+  constructor(private readonly fetchPage: (cursor?: string) => Promise<Reply<Page<Item>>>) {
+    makeAutoObservable<this, 'fetchPage'>(this, { items: observableRef, fetchPage: false });
+  }
+
+  /** For a new query, which the rows so far do not answer. */
+  restart(): Promise<void> {
+    this.items = [];
+    this.nextCursor = null;
+    this.state = 'loading';
+    this.more = 'idle';
+    return this.refresh();
+  }
+
+  /** Re-reads the first page. Later pages stay, so that a reader keeps their place. */
+  async refresh(): Promise<void> {
+    const request = ++this.latestRequest;
+    if (this.state === 'failed') this.state = 'loading';
+    const reply = await this.fetchPage();
+    runInAction(() => {
+      if (request !== this.latestRequest) return;
+      if (reply.kind === 'ok') this.takeFirstPage(reply.answer);
+      else if (this.state === 'loading') this.state = 'failed';
+    });
+  }
+
+  async loadMore(): Promise<void> {
+    const cursor = this.nextCursor;
+    if (cursor === null || this.more === 'loading') return;
+    const request = this.latestRequest;
+    this.more = 'loading';
+    const reply = await this.fetchPage(cursor);
+    runInAction(() => {
+      const isCurrent = request === this.latestRequest && cursor === this.nextCursor;
+      this.more = isCurrent && reply.kind !== 'ok' ? 'failed' : 'idle';
+      if (!isCurrent || reply.kind !== 'ok') return;
+      this.items = [...this.items, ...reply.answer.items];
+      this.nextCursor = reply.answer.nextCursor;
+    });
+  }
+
+  replace(item: Item): void {
+    this.items = this.items.map((old) => (old.id === item.id ? item : old));
+  }
+
+  private takeFirstPage({ items, nextCursor }: Page<Item>): void {
+    const joint = this.items.findIndex(({ id }) => id === items.at(-1)?.id);
+    const keepsLaterPages = nextCursor !== null && joint >= 0 && this.items.length > items.length;
+    this.items = keepsLaterPages ? [...items, ...this.items.slice(joint + 1)] : items;
+    if (!keepsLaterPages) this.nextCursor = nextCursor;
+    this.state = 'ready';
+  }
+}

@@ -1,0 +1,145 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import type { Me, Outcome, Wallet } from '#contract/entities';
+import type { RefusalReason } from '#contract/errors';
+import { accountRoutes } from '#contract/routes/account';
+import type { ServerClock } from '../../services/clock';
+import type { Call, Failure, Reply } from '../../services/http';
+import { storage } from '../../services/storage';
+import type { Preferences } from '../preferences';
+
+/** Why the member cannot move money yet. */
+export type Obstacle = RefusalReason<'NOT_ACTIVE'>;
+
+interface Known {
+  me: Me;
+  /** When the server last told the balance. */
+  asOfMs: number;
+}
+
+const storageKey = 'member';
+
+/** The signed-in member and their wallet, as the server last told them. */
+export class Member {
+  known: Known | null = null;
+  hasFailed = false;
+  /** Grows whenever lists that depend on the member should be read again. */
+  revision = 0;
+  private questionsAsked = 0;
+  private newestAnswer = 0;
+  private isForgotten = false;
+
+  constructor(
+    readonly id: string,
+    private readonly call: Call,
+    private readonly clock: ServerClock,
+    private readonly preferences: Preferences,
+  ) {
+    makeAutoObservable<this, 'call'>(this, { known: observableRef, call: false });
+  }
+
+  /** For screens that open only once the member is known. */
+  get me(): Me {
+    if (!this.known) throw new Error('The member has not been loaded');
+    return this.known.me;
+  }
+
+  get obstacle(): Obstacle | null {
+    const { frozen, onboardingState } = this.me.user;
+    if (frozen) return 'frozen';
+    return onboardingState === 'active' ? null : onboardingState;
+  }
+
+  get mustAcceptTerms(): boolean {
+    return owesAcceptance(this.me);
+  }
+
+  /** The operator or the bank owes an answer. */
+  get isWaiting(): boolean {
+    const me = this.known?.me;
+    if (!me) return false;
+    const statuses = [me.identity.kycStatus, me.pendingBankAccount?.status];
+    return statuses.includes('pending') || me.wallet.pendingAmount > 0;
+  }
+
+  /** Shows the copy from the last launch until the server answers. */
+  async restore(): Promise<void> {
+    const copy = await storage.read<Known>(storageKey).catch(() => null);
+    runInAction(() => {
+      if (copy?.me.user.id === this.id) this.known ??= copy;
+    });
+  }
+
+  /** Also tells the server of terms that were accepted on this phone. */
+  async refresh(): Promise<Failure | null> {
+    this.hasFailed = false;
+    const failure = await this.ask(async () => {
+      const reply = await this.call(accountRoutes.me, {});
+      const version = this.preferences.choices.termsVersion;
+      if (reply.kind !== 'ok' || !owesAcceptance(reply.answer)) return reply;
+      if (version === null || version !== reply.answer.termsVersion) return reply;
+      return this.call(accountRoutes.acceptTerms, { body: { version } });
+    });
+    runInAction(() => (this.hasFailed = failure !== null));
+    return failure;
+  }
+
+  /** After a time in which anything may have happened. */
+  async catchUp(): Promise<void> {
+    this.revision += 1;
+    await this.refresh();
+  }
+
+  /** Makes a call that answers with the member. If something newer came meanwhile, asks again. */
+  async ask(question: () => Promise<Reply<Me>>): Promise<Failure | null> {
+    const number = ++this.questionsAsked;
+    const reply = await question();
+    if (reply.kind !== 'ok') return reply;
+    if (number < this.newestAnswer) await this.refresh();
+    else this.take(reply.answer, number);
+    return null;
+  }
+
+  take(me: Me, number = ++this.questionsAsked): void {
+    const held = this.known?.me.wallet;
+    this.newestAnswer = number;
+    if (held && me.wallet.version > held.version) this.revision += 1;
+    this.remember({ ...me, wallet: newer(me.wallet, held) });
+  }
+
+  takeOutcome({ wallet }: Outcome): void {
+    this.revision += 1;
+    if (this.known) this.remember({ ...this.me, wallet: newer(wallet, this.me.wallet) });
+  }
+
+  forget(): void {
+    this.isForgotten = true;
+    void storage.remove(storageKey);
+  }
+
+  private remember(me: Me): void {
+    const asOfMs = this.clock.nowMs();
+    this.known = { me, asOfMs };
+    if (this.isForgotten) return;
+    // It is only a copy: without it, the next launch waits for the server.
+    void Promise.allSettled([storage.write(storageKey, { me: withoutSecrets(me), asOfMs })]);
+  }
+}
+
+function owesAcceptance({ termsVersion, user }: Me): boolean {
+  return termsVersion !== null && termsVersion !== user.termsVersionAccepted;
+}
+
+function newer(wallet: Wallet, held: Wallet | undefined): Wallet {
+  return held && held.version > wallet.version ? held : wallet;
+}
+
+/** A redemption holds a pay token, and a pending link the address of the bank's page. */
+function withoutSecrets(me: Me): Me {
+  return {
+    ...me,
+    identity: { ...me.identity, birthDate: null },
+    bankAccount: me.bankAccount && { ...me.bankAccount, authUrl: null },
+    pendingBankAccount: me.pendingBankAccount && { ...me.pendingBankAccount, authUrl: null },
+    latestRedemption: null,
+  };
+}

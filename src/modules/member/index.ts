@@ -1,0 +1,2 @@
+export { Account, type BankLink } from './Account';
+export { Member, type Obstacle } from './Member';

@@ -1,0 +1,1 @@
+export { PayCode } from './PayCode';

@@ -1,0 +1,1 @@
+export { Preferences, textScales } from './Preferences';

@@ -1,0 +1,1 @@
+export { CodeLookup, type Found, type ScannedStore } from './CodeLookup';

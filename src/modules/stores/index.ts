@@ -1,0 +1,1 @@
+export { StoreSearch } from './StoreSearch';

@@ -1,0 +1,43 @@
+import type { RecordedRefusal } from '#contract/errors';
+import type { Failure } from '../../services/http';
+import type { Message } from './bilingual';
+import type { Texts } from './texts';
+
+/** Anything that stops a member, whether the server said so or not. */
+export type Problem =
+  | Exclude<Failure, { kind: 'refused' }>
+  | { kind: 'refused'; refusal: RecordedRefusal }
+  | { kind: 'not_saved' | 'receive_code' | 'store_code' };
+
+export interface Explanation extends Message {
+  /** The screen that gets the member further. */
+  remedy?: 'charge' | 'return' | 'send' | 'pay' | 'support';
+}
+
+export function explain(problem: Problem, texts: Texts): Explanation {
+  const message = describe(problem, texts);
+  return { ...message, remedy: remedyFor(problem) };
+}
+
+function describe(problem: Problem, { problems, refusals }: Texts): Message {
+  if (problem.kind !== 'refused') return problems[problem.kind];
+  const { refusal } = problem;
+  // A newer server may know codes and reasons that this version of the app does not.
+  const entry = refusals[refusal.code] as (typeof refusals)[typeof refusal.code] | undefined;
+  if (typeof entry === 'function') return entry(refusal);
+  const byReason: Record<string, typeof refusals.NOT_FOUND | undefined> = { ...entry };
+  return (
+    (byReason[refusal.reason ?? 'otherwise'] ?? byReason.otherwise)?.(refusal) ?? problems.unknown
+  );
+}
+
+function remedyFor(problem: Problem): Explanation['remedy'] {
+  if (problem.kind === 'receive_code') return 'send';
+  if (problem.kind === 'store_code') return 'pay';
+  if (problem.kind !== 'refused') return undefined;
+  const { code, reason, triesLeft } = problem.refusal;
+  if (code === 'INSUFFICIENT_BALANCE') return 'charge';
+  if (code === 'ACCOUNT_NOT_SETTLED' && reason === 'balance') return 'return';
+  const isLocked = code === 'PIN_LOCKED' || (code === 'PIN_WRONG' && triesLeft === 0);
+  return isLocked || reason === 'frozen' ? 'support' : undefined;
+}

@@ -1,0 +1,138 @@
+import { formatYen as yen } from '../../utils/yen';
+import { bilingual } from './bilingual';
+
+export const pay = bilingual({
+  en: {
+    title: 'Pay',
+    how: 'How to pay',
+    tabs: { scan: 'Scan', present: 'Present' },
+    scan: {
+      aim: "Point the camera at the store's QR code.",
+      checking: 'Checking the code…',
+      again: 'Scan again',
+      typeInstead: 'Type the store code',
+      useCamera: 'Use the camera',
+      label: 'Store code',
+      hint: "It is printed under the QR code on the store's sticker.",
+      invalid: "Enter the code from the store's sticker.",
+    },
+    present: {
+      show: 'Show this code to the attendant.',
+      qr: 'Pay code, as a QR code',
+      barcode: 'Pay code, as a barcode',
+      countdown: (seconds: number) => `New code in ${seconds} s`,
+      making: 'Making your code…',
+      offline: {
+        title: 'A pay code needs a connection',
+        body: 'It will appear as soon as you are back online.',
+      },
+      useCoupons: 'Use coupons first',
+    },
+    amount: {
+      title: 'Amount',
+      payingTo: 'Paying',
+      fixed: 'The store has set this amount.',
+      couponsHere: (amount: number) => `${yen(amount)} in coupons can be used here`,
+      confirm: 'Confirm payment',
+    },
+    review: {
+      title: 'Review payment',
+      useCoupons: 'Use coupons',
+      changeShare: 'Use less in coupons',
+      share: 'Coupon amount',
+      shareHint: (max: number) => `Up to ${yen(max)}. Some goods can't be bought with coupons.`,
+      shareInvalid: (max: number) => `Enter an amount from ¥1 to ${yen(max)}.`,
+      pay: (amount: number) => `Pay ${yen(amount)}`,
+    },
+    guide: {
+      before: 'Charge your wallet first. Then tap Pay, and use whichever way the store asks for.',
+      scan: {
+        title: 'If the store has a QR sticker',
+        steps: [
+          'Tap Pay, then Scan, and point the camera at the sticker.',
+          "Enter the amount, check the store's name, and pay.",
+          'Show the Payment complete screen to the attendant.',
+        ],
+      },
+      present: {
+        title: 'If the attendant scans your phone',
+        steps: [
+          'Tap Pay, then Present.',
+          'Show the code to the attendant.',
+          'Wait for Payment complete. That is all.',
+        ],
+      },
+      worry: {
+        title: 'If something goes wrong',
+        body: 'If you see “Checking result…”, just wait: you will never pay twice. If you paid the wrong amount, the store can refund it.',
+      },
+    },
+  },
+  ja: {
+    title: '支払う',
+    how: '支払い方',
+    tabs: { scan: '読み取る', present: '見せる' },
+    scan: {
+      aim: 'お店のQRコードにカメラを向けてください。',
+      checking: 'コードを確認しています…',
+      again: 'もう一度読み取る',
+      typeInstead: 'お店のコードを入力する',
+      useCamera: 'カメラで読み取る',
+      label: 'お店のコード',
+      hint: 'お店のステッカーの、QRコードの下に書かれています。',
+      invalid: 'ステッカーに書かれたコードを入力してください。',
+    },
+    present: {
+      show: 'このコードをお店の方に見せてください。',
+      qr: '支払いコード（QRコード）',
+      barcode: '支払いコード（バーコード）',
+      countdown: (seconds) => `あと${seconds}秒で新しくなります`,
+      making: 'コードを作成しています…',
+      offline: {
+        title: 'コードの表示には通信が必要です',
+        body: '接続が戻ると、自動で表示されます。',
+      },
+      useCoupons: '商品券を先に使う',
+    },
+    amount: {
+      title: '金額の入力',
+      payingTo: 'お支払い先',
+      fixed: 'お店が指定した金額です。',
+      couponsHere: (amount) => `このお店で使える商品券 ${yen(amount)}`,
+      confirm: '支払い内容を確認',
+    },
+    review: {
+      title: 'お支払いの確認',
+      useCoupons: '商品券を使う',
+      changeShare: '使う金額を減らす',
+      share: '商品券を使う金額',
+      shareHint: (max) => `${yen(max)}まで。商品券が使えない品物もあります。`,
+      shareInvalid: (max) => `¥1から${yen(max)}までの金額を入力してください。`,
+      pay: (amount) => `${yen(amount)} を支払う`,
+    },
+    guide: {
+      before:
+        '先にチャージしておきましょう。お店では「支払う」を押し、お店に合った方法を選びます。',
+      scan: {
+        title: 'お店にQRコードがあるとき',
+        steps: [
+          '「支払う」の「読み取る」で、QRコードにカメラを向けます。',
+          '金額を入力し、お店の名前を確かめて支払います。',
+          '「お支払い完了」の画面をお店の方に見せます。',
+        ],
+      },
+      present: {
+        title: 'お店の方が読み取るとき',
+        steps: [
+          '「支払う」の「見せる」を押します。',
+          '表示されたコードをお店の方に見せます。',
+          '「お支払い完了」と出たら、おしまいです。',
+        ],
+      },
+      worry: {
+        title: '困ったときは',
+        body: '「結果を確認しています…」と出たら、そのままお待ちください。二重に支払われることはありません。金額をまちがえたときは、お店で返金できます。',
+      },
+    },
+  },
+});

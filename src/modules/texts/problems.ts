@@ -1,0 +1,56 @@
+import { bilingual } from './bilingual';
+
+export const problems = bilingual({
+  en: {
+    timeout: { title: 'No answer came', body: 'Check your connection, then try again.' },
+    unreachable: { title: "Couldn't connect", body: 'Check your connection, then try again.' },
+    server_error: { title: 'The service is busy', body: 'Please try again in a moment.' },
+    unknown: { title: "That couldn't be done", body: 'Update the app, then try again.' },
+    not_saved: {
+      title: "This phone couldn't save it",
+      body: 'Free some space on the phone, then try again.',
+    },
+    receive_code: {
+      title: "This is a person's receive code",
+      body: 'To give them money, use Send.',
+    },
+    store_code: { title: "This is a store's code", body: 'To pay a store, use Pay.' },
+    noMoneyMoved: 'No money was moved.',
+    remedies: {
+      charge: 'Charge',
+      return: 'Return',
+      send: 'Send',
+      pay: 'Pay',
+      support: 'Contact support',
+    },
+  },
+  ja: {
+    timeout: { title: '応答がありません', body: '通信状況を確かめて、もう一度お試しください。' },
+    unreachable: { title: '接続できません', body: '通信状況を確かめて、もう一度お試しください。' },
+    server_error: {
+      title: 'ただいま混み合っています',
+      body: '少し待って、もう一度お試しください。',
+    },
+    unknown: { title: 'お手続きできません', body: 'アプリを更新して、もう一度お試しください。' },
+    not_saved: {
+      title: 'この端末に保存できません',
+      body: '端末の空き容量を増やして、もう一度お試しください。',
+    },
+    receive_code: {
+      title: 'これは個人の受け取りコードです',
+      body: 'この方にお金を渡すには「送る」をお使いください。',
+    },
+    store_code: {
+      title: 'これはお店のコードです',
+      body: 'お店でのお会計には「支払う」をお使いください。',
+    },
+    noMoneyMoved: 'お金は動いていません。',
+    remedies: {
+      charge: 'チャージする',
+      return: '口座に戻す',
+      send: '送る',
+      pay: '支払う',
+      support: 'お問い合わせ',
+    },
+  },
+});

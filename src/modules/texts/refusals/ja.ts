@@ -1,0 +1,103 @@
+import { formatYen as yen } from '../../../utils/yen';
+import { minutes, say, type RefusalWordings } from './wording';
+
+export const ja: RefusalWordings = {
+  INSUFFICIENT_BALANCE: () =>
+    say(
+      '残高が足りません。先にチャージしてください',
+      '銀行口座からチャージして、もう一度お試しください。',
+    ),
+  STORE_INACTIVE: () =>
+    say('このお店では現在アプリをご利用いただけません', 'ほかの方法でお支払いください。'),
+  UNKNOWN_STORE: () =>
+    say('このコードはアプリではご利用いただけません', '正しいコードかどうか、お確かめください。'),
+  MEMBER_NOT_FOUND: () => say('会員が見つかりません', '会員番号を相手の方にお確かめください。'),
+  SELF_TRANSFER: () => say('ご自分には送れません', '相手の方のコードか会員番号をお使いください。'),
+  LIMIT_EXCEEDED: {
+    single_charge: ({ limit = 0 }) =>
+      say('1回のチャージの上限を超えています', `1回にチャージできるのは${yen(limit)}までです。`),
+    balance: ({ limit = 0, remaining = 0 }) =>
+      say(`残高の上限（${yen(limit)}）を超えます`, `あと${yen(remaining)}までチャージできます。`),
+    daily_transfer: ({ limit = 0, remaining = 0 }) =>
+      say(`1日に送れるのは${yen(limit)}までです`, `本日はあと${yen(remaining)}まで送れます。`),
+    recipient_balance: () =>
+      say('相手の方の残高が上限を超えます', '金額を減らすか、相手の方にご相談ください。'),
+    coupon_per_user: ({ limit = 0, remaining = 0 }) =>
+      say(`ご購入はお一人${limit}口までです`, `あと${remaining}口ご購入いただけます。`),
+    otherwise: () => say('上限を超えています', '金額を減らしてお試しください。'),
+  },
+  NOT_ON_SALE: {
+    upcoming: () => say('まだ販売前です', '販売が始まってからお試しください。'),
+    sold_out: () => say('この商品券は売り切れました', 'ほかの商品券をご覧ください。'),
+    ended: () => say('販売は終了しました', 'ほかの商品券をご覧ください。'),
+    not_enough_stock: ({ remaining = 0 }) =>
+      say(`残りは${remaining}口です`, '口数を減らしてお試しください。'),
+    otherwise: () => say('この商品券は販売していません', 'ほかの商品券をご覧ください。'),
+  },
+  TOKEN_EXPIRED: () =>
+    say('支払いコードの有効期限が切れました', '新しいコードをお店に見せてください。'),
+  NOT_ACTIVE: {
+    terms: () => say('次は、利用規約への同意です', '同意いただくとご利用になれます。'),
+    profile: () => say('次は、本人確認です', 'お名前を入力し、本人確認書類を撮影してください。'),
+    kyc: () =>
+      say('次は、本人確認の審査です', '審査が終わり、銀行口座を登録するとお支払いできます。'),
+    bank: () => say('次は、銀行口座の登録です', '登録すると、チャージとお支払いができます。'),
+    frozen: () =>
+      say('ご利用を一時停止しています', '残高は守られています。再開するには窓口へお電話ください。'),
+    otherwise: () => say('まだご利用いただけません', 'ホームで次のお手続きをご確認ください。'),
+  },
+  INVALID_REQUEST: {
+    too_large: () => say('データが大きすぎます', '写真を撮り直すか、入力を短くしてください。'),
+    terms_outdated: () => say('利用規約が更新されました', '新しい利用規約をお読みください。'),
+    identity_submitted: () =>
+      say('すでに受け付けています', 'もう一度お送りいただく必要はありません。'),
+    otherwise: () => say('入力内容に誤りがあります', '内容を確かめて、もう一度お試しください。'),
+  },
+  UNAUTHENTICATED: () => say('ログアウトしました', 'もう一度ログインしてください。'),
+  NOT_FOUND: () => say('見つかりませんでした', '前の画面に戻って、もう一度お試しください。'),
+  INVALID_CODE: {
+    wrong: ({ triesLeft = 0 }) =>
+      say(
+        '確認コードが違います',
+        `あと${triesLeft}回入力できます。新しいコードを受け取ることもできます。`,
+      ),
+    expired: () => say('この確認コードはもう使えません', '新しいコードを受け取ってください。'),
+    otherwise: () => say('確認コードが違うか、期限切れです', '新しいコードを受け取ってください。'),
+  },
+  PIN_REQUIRED: () => say('暗証番号が必要です', '6けたの暗証番号を入力してください。'),
+  PIN_WRONG: ({ triesLeft = 0 }) =>
+    say(
+      '暗証番号が違います',
+      triesLeft > 0
+        ? `あと${triesLeft}回まちがえるとロックされます。`
+        : 'ロックされました。窓口へお電話ください。',
+    ),
+  PIN_LOCKED: () =>
+    say(
+      '暗証番号がロックされています',
+      '窓口へお電話ください。ご本人確認のうえ、仮の暗証番号をお伝えします。',
+    ),
+  IDEMPOTENCY_CONFLICT: () =>
+    say('以前のお手続きと重なりました', '履歴を確かめて、もう一度お試しください。'),
+  ABANDONED: () =>
+    say(
+      'お手続きは完了していません',
+      '通信が途切れたため取り消しました。もう一度お試しいただけます。',
+    ),
+  COUPON_UNAVAILABLE: ({ remaining = 0 }) =>
+    say('その金額の商品券は、このお店では使えません', `使える商品券は${yen(remaining)}までです。`),
+  ALREADY_REFUNDED: () => say('このお支払いは返金済みです', '履歴でご確認いただけます。'),
+  ACCOUNT_NOT_SETTLED: {
+    balance: () => say('残高が残っています', '先に残高を銀行口座に戻してください。'),
+    pending: () =>
+      say('銀行で処理中のお取引があります', '処理が終わってから、もう一度お試しください。'),
+    coupons: () => say('商品券が残っています', '先に使い切るか、失効に同意してください。'),
+    otherwise: () =>
+      say('残高か、処理中のお取引があります', 'ホームを確かめて、もう一度お試しください。'),
+  },
+  RATE_LIMITED: ({ retryAfterSeconds = 60 }) =>
+    say(
+      '回数の上限に達しました',
+      `${minutes(retryAfterSeconds)}分ほど待って、もう一度お試しください。`,
+    ),
+};

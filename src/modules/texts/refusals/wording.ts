@@ -1,0 +1,16 @@
+import type { RecordedRefusal, RefusalCode, RefusalReason, refusalReasons } from '#contract/errors';
+import type { Message } from '../bilingual';
+
+export type Wording = (refusal: Omit<RecordedRefusal, 'code'>) => Message;
+
+/** A code or reason added to the contract fails to compile until both languages have words for it. */
+export type RefusalWordings = {
+  [Code in RefusalCode]: Code extends keyof typeof refusalReasons
+    ? Record<RefusalReason<Code> | 'otherwise', Wording>
+    : Wording;
+};
+
+/** What happened, and what to do next. */
+export const say = (title: string, body: string): Message => ({ title, body });
+
+export const minutes = (seconds: number): number => Math.ceil(seconds / 60);

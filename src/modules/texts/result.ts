@@ -1,0 +1,70 @@
+import { bilingual } from './bilingual';
+
+export const result = bilingual({
+  en: {
+    checking: {
+      title: 'Checking result…',
+      body: "Please don't do it again. The result will appear here, even if you close the app and come back.",
+      payCode:
+        "We are checking whether the store used your pay code. Please don't pay another way yet.",
+    },
+    showAttendant: 'Show this screen to the attendant.',
+    timeNow: 'Time now',
+    done: 'Done',
+    pending: 'Waiting for your bank. You can leave this screen; the result will be in History.',
+    completed: {
+      charge: 'Charge complete',
+      payment: 'Payment complete',
+      transfer_out: 'Money sent',
+      transfer_in: 'Money received',
+      return: 'Return complete',
+      coupon_purchase: 'Coupons bought',
+      coupon_use: 'Coupon used',
+      correction_in: 'Your balance was corrected',
+      correction_out: 'Your balance was corrected',
+    },
+    chargeRefused: {
+      title: 'The bank refused this charge',
+      body: 'No money was moved. Check your bank account, then try again.',
+    },
+    returnRefused: {
+      title: 'The bank refused this return',
+      body: 'The money is back in your balance. Check your bank account, then try again.',
+    },
+    refunded: { title: 'Payment refunded', body: 'The store gave this payment back.' },
+    seeCoupons: 'See my coupons',
+  },
+  ja: {
+    checking: {
+      title: '結果を確認しています…',
+      body: 'やり直さずにお待ちください。アプリを閉じても、次に開いたときに結果をお知らせします。',
+      payCode:
+        '支払いコードが使われたかどうかを確認しています。ほかの方法では、まだ支払わないでください。',
+    },
+    showAttendant: 'この画面をお店の方に見せてください。',
+    timeNow: '現在時刻',
+    done: '完了',
+    pending: '銀行の処理を待っています。この画面を閉じても、結果は履歴で確認できます。',
+    completed: {
+      charge: 'チャージ完了',
+      payment: 'お支払い完了',
+      transfer_out: '送りました',
+      transfer_in: 'お金を受け取りました',
+      return: '口座に戻しました',
+      coupon_purchase: '商品券を購入しました',
+      coupon_use: '商品券を使いました',
+      correction_in: '残高を訂正しました',
+      correction_out: '残高を訂正しました',
+    },
+    chargeRefused: {
+      title: '銀行でチャージが受け付けられませんでした',
+      body: 'お金は動いていません。口座の残高などを確かめて、もう一度お試しください。',
+    },
+    returnRefused: {
+      title: '銀行で入金が受け付けられませんでした',
+      body: 'お金は残高に戻っています。口座を確かめて、もう一度お試しください。',
+    },
+    refunded: { title: 'お支払いが返金されました', body: 'お店がこのお支払いを取り消しました。' },
+    seeCoupons: '商品券を見る',
+  },
+});

@@ -1,0 +1,33 @@
+import { bilingual } from './bilingual';
+
+export const stores = bilingual({
+  en: {
+    title: 'Stores',
+    search: 'Search by name',
+    category: 'Category',
+    area: 'Area',
+    anyCategory: 'All categories',
+    anyArea: 'All areas',
+    takesMyCoupons: 'Takes my coupons',
+    acceptance: { own: 'Own sticker', network: 'Network mark' },
+    noMatch: { title: 'No stores match', body: 'Try part of the name, or fewer filters.' },
+    clear: 'Clear search',
+    none: { title: 'No stores yet', body: 'Stores will be listed here as they join.' },
+  },
+  ja: {
+    title: '使えるお店',
+    search: 'お店の名前で探す',
+    category: '業種',
+    area: '地域',
+    anyCategory: 'すべての業種',
+    anyArea: 'すべての地域',
+    takesMyCoupons: '手持ちの商品券が使える',
+    acceptance: { own: '専用ステッカー', network: '共通QRマーク' },
+    noMatch: {
+      title: 'お店が見つかりません',
+      body: '名前の一部で探すか、条件を減らしてください。',
+    },
+    clear: '条件をクリア',
+    none: { title: 'お店はまだありません', body: '参加するお店が決まると、ここに表示されます。' },
+  },
+});

@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Transaction, TransactionType } from '#contract/entities';
+import { IconDisc, type IconName } from '../../components/Icon';
+import { Badge } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { space, useTheme } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { describeTransaction } from '../../modules/history';
+import { useTexts } from '../../modules/texts';
+import { formatShortDateTime, formatTime } from '../../utils/dates';
+import { formatYen } from '../../utils/yen';
+import { useStack } from '../routes';
+
+export const transactionIcons: Record<TransactionType, IconName> = {
+  charge: 'wallet-plus-outline',
+  payment: 'storefront-outline',
+  transfer_out: 'send-outline',
+  transfer_in: 'account-arrow-left-outline',
+  return: 'bank-outline',
+  coupon_purchase: 'ticket-confirmation-outline',
+  coupon_use: 'ticket-confirmation-outline',
+  correction_in: 'file-edit-outline',
+  correction_out: 'file-edit-outline',
+};
+
+interface Props {
+  transaction: Transaction;
+  /** For a list that has no day headings. */
+  showsDate?: boolean;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  showsDate = false,
+}: Props) {
+  const texts = useTexts();
+  const { isCramped } = useTheme();
+  const stack = useStack();
+  const { type, title, typeName, sign, statusName, isUndone } = describeTransaction(
+    transaction,
+    texts,
+  );
+  const { createdAt, couponAmount, status } = transaction;
+  const when = showsDate ? formatShortDateTime(createdAt, texts.language) : formatTime(createdAt);
+  const amount = sign + formatYen(transaction.amount);
+  const split = type === 'payment' && couponAmount > 0 && texts.history.withCoupons(couponAmount);
+  return (
+    <Touchable
+      label={[...new Set([title, typeName, amount, split, statusName, when])]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => stack.navigate('Transaction', transaction)}
+      style={[styles.row, isCramped && styles.stacked]}
+    >
+      {!isCramped && (
+        <IconDisc
+          name={transactionIcons[type]}
+          size={40}
+          tone={type.startsWith('coupon') ? 'coupon' : 'brand'}
+        />
+      )}
+      <View style={!isCramped && styles.words}>
+        <Text bold numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="quiet">
+          {title === typeName || showsDate ? when : `${when} · ${typeName}`}
+        </Text>
+        {split && (
+          <Text variant="caption" color="coupon">
+            {split}
+          </Text>
+        )}
+        {status !== 'completed' && (
+          <Badge label={statusName} tone={isUndone ? 'danger' : 'quiet'} />
+        )}
+      </View>
+      <Text
+        bold
+        color={isUndone ? 'quiet' : sign === '+' ? 'brand' : 'text'}
+        style={isUndone && styles.undone}
+      >
+        {amount}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  words: { flex: 1 },
+  undone: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,16 @@
+import { observer } from 'mobx-react';
+import { Screen, Spacer } from '../../components/Screen';
+import { useMemberModules } from '../../modules/wiring';
+import { Waiting } from '../parts/Waiting';
+
+/** Between signing in and the server's first word on the member. */
+export const LoadingScreen = observer(function LoadingScreen() {
+  const { member } = useMemberModules();
+  return (
+    <Screen>
+      <Spacer />
+      <Waiting hasFailed={member.hasFailed} onRetry={() => member.refresh()} />
+      <Spacer />
+    </Screen>
+  );
+});

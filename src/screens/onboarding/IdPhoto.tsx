@@ -1,0 +1,120 @@
+import { observer } from 'mobx-react';
+import { useRef, useState, type ReactElement } from 'react';
+import { Image, Keyboard, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import {
+  PhotoCamera,
+  useCameraAccess,
+  type Photo,
+  type PhotoCameraHandle,
+} from '../../components/camera';
+import { Card } from '../../components/Card';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { FieldError } from '../../components/TextField';
+import { radius } from '../../components/theme';
+import { Viewfinder } from '../../components/Viewfinder';
+import { useTexts } from '../../modules/texts';
+import { useAppModules } from '../../modules/wiring';
+import { CameraOff } from '../parts/CameraOff';
+
+interface Props {
+  photo: Photo | null;
+  isMissing: boolean;
+  onTaken: (photo: Photo) => void;
+}
+
+export function IdPhoto({ photo, isMissing, onTaken }: Props): ReactElement {
+  const texts = useTexts().onboarding.photo;
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const close = (): void => setIsCameraOpen(false);
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {texts.title}
+      </Text>
+      <Text color="quiet">{texts.which}</Text>
+      {photo && (
+        <Image
+          accessibilityLabel={texts.taken}
+          source={{ uri: photo.uri }}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon="camera-outline"
+        label={photo ? texts.retake : texts.open}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsCameraOpen(true);
+        }}
+      />
+      {isMissing && <FieldError>{texts.missing}</FieldError>}
+      {isCameraOpen && (
+        <CameraSheet
+          onClose={close}
+          onTaken={(taken) => {
+            onTaken(taken);
+            close();
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Mounting it asks for the camera, so the question comes when the member expects it. */
+const CameraSheet = observer(function CameraSheet({
+  onTaken,
+  onClose,
+}: Pick<Props, 'onTaken'> & { onClose: () => void }) {
+  const { general, onboarding } = useTexts();
+  const texts = onboarding.photo;
+  const { connection } = useAppModules();
+  const access = useCameraAccess();
+  const camera = useRef<PhotoCameraHandle>(null);
+  const [shot, setShot] = useState<'ready' | 'taking' | 'failed'>('ready');
+
+  const take = (): void => {
+    setShot('taking');
+    camera.current?.capture().then(onTaken, () => setShot('failed'));
+  };
+  return (
+    <Sheet
+      visible
+      title={texts.title}
+      closeLabel={general.close}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="camera"
+          label={texts.take}
+          disabled={access !== 'granted'}
+          busy={shot === 'taking'}
+          onPress={take}
+        />
+      }
+    >
+      {access === 'denied' || access === 'no_device' ? (
+        <CameraOff access={access} />
+      ) : (
+        <Viewfinder shape="card">
+          {access === 'granted' && (
+            <PhotoCamera
+              ref={camera}
+              active={connection.isForeground}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Viewfinder>
+      )}
+      {shot === 'failed' ? <FieldError>{texts.failed}</FieldError> : <Text>{texts.aim}</Text>}
+    </Sheet>
+  );
+});
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 1.4, borderRadius: radius.card },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useTexts, type Problem } from '../../modules/texts';
+import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useStack } from '../routes';
+import { TermsConsent } from './TermsConsent';
+
+export function NewTermsScreen(): ReactElement {
+  const { onboarding, problems } = useTexts();
+  const { region } = useAppModules();
+  const { member } = useMemberModules();
+  const stack = useStack();
+  const tellServer = async (): Promise<Problem | null> => {
+    const failure = await member.refresh();
+    // The terms may have changed again while they were being read.
+    if (member.mustAcceptTerms) await region.terms.refresh();
+    return failure;
+  };
+  return (
+    <TermsConsent onAccepted={tellServer}>
+      <Notice announced icon="file-document-outline" {...onboarding.terms.changed} />
+      <Button
+        variant="plain"
+        label={problems.remedies.support}
+        onPress={() => stack.navigate('Support')}
+      />
+    </TermsConsent>
+  );
+}

@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Choices';
+import { Text } from '../../components/Text';
+import { useTexts, type Problem } from '../../modules/texts';
+import { useAppModules } from '../../modules/wiring';
+import { Page } from '../parts/Page';
+import { useSubmit } from '../parts/useReport';
+import { TermsText, useFreshTerms } from './TermsText';
+
+interface Props {
+  /** Goes above the terms. */
+  children: ReactNode;
+  onAccepted: () => Promise<Problem | null>;
+}
+
+export const TermsConsent = observer(function TermsConsent(props: Props) {
+  const version = useAppModules().region.terms.value?.version;
+  useFreshTerms();
+  // What was read and ticked counts for one version only.
+  return <Consent key={version} version={version} {...props} />;
+});
+
+function Consent({ version, children, onAccepted }: Props & { version?: string }): ReactElement {
+  const { general, onboarding } = useTexts();
+  const { preferences } = useAppModules();
+  const { isBusy, submit } = useSubmit();
+  const [agrees, setAgrees] = useState(false);
+  const { hasReachedEnd, scrollProps } = useScrolledToEnd();
+
+  const accept = async (): Promise<Problem | null> => {
+    await preferences.choose({ termsVersion: version });
+    return onAccepted();
+  };
+  const footer = (
+    <>
+      {!hasReachedEnd && (
+        <Text variant="caption" color="quiet" maxScale={1.3}>
+          ↓ {onboarding.terms.scroll}
+        </Text>
+      )}
+      <Checkbox label={onboarding.terms.agree} checked={agrees} onChange={setAgrees} />
+      <Button
+        label={general.continue}
+        disabled={!agrees || !hasReachedEnd}
+        busy={isBusy}
+        onPress={() => submit(accept)}
+      />
+    </>
+  );
+  return (
+    <Page scrollProps={scrollProps} footer={version === undefined ? undefined : footer}>
+      {children}
+      <TermsText />
+    </Page>
+  );
+}
+
+const endTolerance = 24;
+
+/** Text that fits without scrolling counts as scrolled. */
+function useScrolledToEnd(): { hasReachedEnd: boolean; scrollProps: ScrollViewProps } {
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const seen = useRef({ offset: 0, viewport: 0, content: Infinity });
+  const measure = (change: Partial<typeof seen.current>): void => {
+    const { offset, viewport, content } = Object.assign(seen.current, change);
+    if (viewport > 0 && offset + viewport >= content - endTolerance) setHasReachedEnd(true);
+  };
+  return {
+    hasReachedEnd,
+    scrollProps: {
+      testID: 'terms',
+      scrollEventThrottle: 50,
+      onLayout: ({ nativeEvent }) => measure({ viewport: nativeEvent.layout.height }),
+      onContentSizeChange: (_, content) => measure({ content: content || Infinity }),
+      onScroll: ({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y }),
+    },
+  };
+}

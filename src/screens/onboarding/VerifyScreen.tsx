@@ -1,0 +1,98 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import * as field from '#contract/fields';
+import { Button } from '../../components/Button';
+import { showFlash } from '../../components/Flash';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { DigitsField } from '../../components/TextField';
+import { useTexts } from '../../modules/texts';
+import { useAppModules } from '../../modules/wiring';
+import { formatMobileNumber } from '../../utils/digits';
+import { Page } from '../parts/Page';
+import { PinField, usePin } from '../parts/PinFields';
+import { useField } from '../parts/useField';
+import { useSubmit } from '../parts/useReport';
+import type { RouteProps } from '../routes';
+import { OnboardingStep } from './OnboardingStep';
+
+export const VerifyScreen = observer(function VerifyScreen({
+  route,
+  navigation,
+}: RouteProps<'Verify'>) {
+  const { address, challengeId } = route.params;
+  const { general, language, onboarding } = useTexts();
+  const texts = onboarding.code;
+  const { connection, session } = useAppModules();
+  const { isBusy, submit } = useSubmit();
+  const code = useField(field.oneTimeCode, texts.invalid);
+  const pin = usePin();
+  // Only a correct code reveals that this member has a PIN.
+  const [needsPin, setNeedsPin] = useState(false);
+
+  const verify = (): void => {
+    const typed = { code: code.read(), pin: needsPin ? pin.read() : undefined };
+    if (typed.code === null || typed.pin === null) return;
+    const body = { challengeId, code: typed.code, pin: typed.pin };
+    submit(async () => {
+      const failure = await session.signIn(body);
+      const refusal = failure?.kind === 'refused' ? failure.refusal.code : null;
+      if (refusal === 'INVALID_CODE') setNeedsPin(false);
+      if (refusal !== 'PIN_REQUIRED') return failure;
+      setNeedsPin(true);
+      return null;
+    });
+  };
+
+  const resend = (): void =>
+    submit(async () => {
+      const reply = await session.requestCode(address, language);
+      if (reply.kind !== 'ok') return reply;
+      navigation.setParams({ challengeId: reply.answer.challengeId });
+      code.props.onChange('');
+      showFlash({ tone: 'brand', title: texts.resent });
+      return null;
+    });
+
+  return (
+    <Page
+      title={needsPin ? general.pin.label : texts.title}
+      footer={
+        <Button
+          label={general.continue}
+          busy={isBusy}
+          disabled={!connection.isOnline}
+          onPress={verify}
+        />
+      }
+    >
+      {needsPin ? (
+        <>
+          <Notice announced icon="lock-outline" body={texts.welcomeBack} />
+          <PinField autoFocus pin={pin} onSubmit={verify} />
+          <Button
+            variant="plain"
+            label={texts.forgotPin}
+            onPress={() => navigation.navigate('Support')}
+          />
+        </>
+      ) : (
+        <>
+          <OnboardingStep step="signIn" />
+          <Text>
+            {texts.sentTo('phone' in address ? formatMobileNumber(address.phone) : address.email)}
+          </Text>
+          <DigitsField
+            autoFocus
+            autoComplete="one-time-code"
+            label={texts.label}
+            hint={texts.hint}
+            onSubmit={verify}
+            {...code.props}
+          />
+          <Button variant="plain" icon="refresh" label={texts.resend} onPress={resend} />
+        </>
+      )}
+    </Page>
+  );
+});

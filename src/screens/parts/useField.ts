@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import { hideFlash } from '../../components/Flash';
+
+export interface Field {
+  props: {
+    value: string;
+    error: string | undefined;
+    onChange: (typed: string) => void;
+    onBlur: () => void;
+  };
+  /** The normalised value; or null, with the error now showing. */
+  read: () => string | null;
+}
+
+interface Options {
+  initial?: string;
+  onType?: (typed: string) => void;
+  /** How a valid value is shown once the field is left. */
+  show?: (value: string) => string;
+}
+
+/** One input under its rule from the contract. Nothing is rewritten until the field is left. */
+export function useField(
+  rule: z.ZodType<string, string>,
+  error: string,
+  { initial = '', onType, show = (value) => value }: Options = {},
+): Field {
+  const [typed, setTyped] = useState(initial);
+  const [isWrong, setIsWrong] = useState(false);
+
+  const read = (): string | null => {
+    const { data = null } = rule.safeParse(typed);
+    setIsWrong(data === null);
+    return data;
+  };
+  const onChange = (text: string): void => {
+    onType?.(text);
+    setTyped(text);
+    setIsWrong(false);
+    hideFlash();
+  };
+  const onBlur = (): void => {
+    const value = typed === '' ? null : read();
+    if (value !== null) setTyped(show(value));
+  };
+  return { props: { value: typed, error: isWrong ? error : undefined, onChange, onBlur }, read };
+}

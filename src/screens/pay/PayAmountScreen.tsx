@@ -1,0 +1,142 @@
+import { observer } from 'mobx-react';
+import { useState, type ReactElement } from 'react';
+import { readYen } from '#contract/typing';
+import { Amount } from '../../components/Amount';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/Choices';
+import { Badge } from '../../components/Notice';
+import { Fact } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { DigitsField } from '../../components/TextField';
+import { useTexts } from '../../modules/texts';
+import { useMemberModules } from '../../modules/wiring';
+import { formatYen } from '../../utils/yen';
+import { AmountEntry, useAmount } from '../parts/AmountEntry';
+import { ReviewButton } from '../parts/MoneyButton';
+import { Page } from '../parts/Page';
+import { Party } from '../parts/Party';
+import type { RouteProps } from '../routes';
+
+/** How much of the price comes from coupons: all that can, none, or what the payer typed. */
+type Share = { kind: 'all' | 'none' } | { kind: 'typed'; typed: string };
+
+function shareInYen(share: Share, max: number): number | null {
+  if (share.kind !== 'typed') return share.kind === 'all' ? max : 0;
+  const read = readYen(share.typed);
+  return read.kind === 'amount' && read.yen <= max ? read.yen : null;
+}
+
+export const PayAmountScreen = observer(function PayAmountScreen({
+  route,
+  navigation,
+}: RouteProps<'PayAmount'>) {
+  const { store, amount: fixedAmount, couponAvailable } = route.params;
+  const { money, pay } = useTexts();
+  const { lookup, member } = useMemberModules();
+  const { balanceTotal } = member.me.wallet;
+  const typedAmount = useAmount();
+  const [share, setShare] = useState<Share>({ kind: 'all' });
+
+  const amount = fixedAmount ?? typedAmount.yen ?? 0;
+  const maxShare = Math.min(couponAvailable, amount);
+  const couponAmount = shareInYen(share, maxShare);
+  const rereadCoupons = async (): Promise<void> => {
+    const found = couponAvailable > 0 ? await lookup.findStore(store.storeCode) : null;
+    if (found?.kind === 'ok')
+      navigation.setParams({ couponAvailable: found.answer.couponAvailable });
+  };
+
+  const payee = <Party icon="storefront-outline" label={pay.amount.payingTo} name={store.name} />;
+  const footer = (
+    <ReviewButton
+      label={pay.amount.confirm}
+      isReady={amount > 0}
+      title={pay.review.title}
+      confirmLabel={pay.review.pay(amount)}
+      action="pay"
+      order={couponAmount === null ? null : { storeCode: store.storeCode, amount, couponAmount }}
+      onRefused={() => void rereadCoupons()}
+    >
+      {payee}
+      <Amount yen={amount} size={56} />
+      <Card>
+        {maxShare > 0 && (
+          <>
+            <ShareChoice share={share} max={maxShare} onChange={setShare} />
+            <Fact label={money.fromCoupons} bold>
+              {formatYen(couponAmount ?? 0)}
+            </Fact>
+            <Fact label={money.fromBalance} bold>
+              {formatYen(amount - (couponAmount ?? 0))}
+            </Fact>
+          </>
+        )}
+        <Fact label={money.yourBalance}>{formatYen(balanceTotal)}</Fact>
+      </Card>
+    </ReviewButton>
+  );
+  const couponNote = couponAvailable > 0 && (
+    <Badge
+      tone="coupon"
+      icon="ticket-confirmation-outline"
+      label={pay.amount.couponsHere(couponAvailable)}
+    />
+  );
+
+  return (
+    <Page title={pay.amount.title} footer={footer}>
+      {payee}
+      {fixedAmount === undefined ? (
+        <AmountEntry amount={typedAmount} hint={money.balance(balanceTotal)}>
+          {couponNote}
+        </AmountEntry>
+      ) : (
+        <>
+          <Card>
+            <Amount yen={fixedAmount} />
+            <Text color="quiet" centered>
+              {pay.amount.fixed}
+            </Text>
+          </Card>
+          <Text variant="caption" color="quiet">
+            {money.balance(balanceTotal)}
+          </Text>
+          {couponNote}
+        </>
+      )}
+    </Page>
+  );
+});
+
+interface ShareProps {
+  share: Share;
+  max: number;
+  onChange: (share: Share) => void;
+}
+
+function ShareChoice({ share, max, onChange }: ShareProps): ReactElement {
+  const { review } = useTexts().pay;
+  const type = (typed: string): void => onChange({ kind: 'typed', typed });
+  return (
+    <>
+      <Checkbox
+        label={review.useCoupons}
+        checked={share.kind !== 'none'}
+        onChange={(uses) => onChange({ kind: uses ? 'all' : 'none' })}
+      />
+      {share.kind === 'all' && (
+        <Button variant="secondary" label={review.changeShare} onPress={() => type(String(max))} />
+      )}
+      {share.kind === 'typed' && (
+        <DigitsField
+          label={review.share}
+          hint={review.shareHint(max)}
+          error={shareInYen(share, max) === null ? review.shareInvalid(max) : undefined}
+          value={share.typed}
+          onChange={type}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react';
+import { Segmented } from '../../components/Choices';
+import { hideFlash } from '../../components/Flash';
+import { useTexts } from '../../modules/texts';
+import { useAppModules } from '../../modules/wiring';
+import { PresentTab } from './PresentTab';
+import { ScanTab } from './ScanTab';
+
+/** Opens on the tab that was used last. */
+export const PayScreen = observer(function PayScreen() {
+  const { pay } = useTexts();
+  const { preferences } = useAppModules();
+  const { payTab } = preferences.choices;
+  const tabs = (
+    <Segmented
+      label={pay.how}
+      options={[
+        { value: 'scan', label: pay.tabs.scan, icon: 'qrcode-scan' },
+        { value: 'present', label: pay.tabs.present, icon: 'barcode' },
+      ]}
+      value={payTab}
+      onChange={(tab) => {
+        hideFlash();
+        void preferences.choose({ payTab: tab });
+      }}
+    />
+  );
+  return payTab === 'scan' ? <ScanTab tabs={tabs} /> : <PresentTab tabs={tabs} />;
+});

@@ -1,0 +1,90 @@
+import { observer } from 'mobx-react';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import * as field from '#contract/fields';
+import { Button } from '../../components/Button';
+import { useCameraAccess } from '../../components/camera';
+import { TextField } from '../../components/TextField';
+import { useTexts } from '../../modules/texts';
+import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { CameraOff } from '../parts/CameraOff';
+import { Page } from '../parts/Page';
+import { Scanner, useLookup } from '../parts/Scanner';
+import { useField } from '../parts/useField';
+import { useStack } from '../routes';
+
+const typedStoreCode = z.string().trim().pipe(field.storeCode);
+
+export const ScanTab = observer(function ScanTab({ tabs }: { tabs: ReactElement }) {
+  const { general, pay } = useTexts();
+  const { connection } = useAppModules();
+  const { lookup: codes } = useMemberModules();
+  const stack = useStack();
+  const access = useCameraAccess();
+  const [prefersTyping, setPrefersTyping] = useState(false);
+  const code = useField(typedStoreCode, pay.scan.invalid);
+  const lookup = useLookup(
+    (text) => codes.findStore(text),
+    (found) => stack.navigate('PayAmount', found),
+  );
+
+  const hasNoCamera = access === 'denied' || access === 'no_device';
+  if (!hasNoCamera && !prefersTyping) {
+    return (
+      <Page
+        title={pay.title}
+        footer={
+          <Button
+            variant="secondary"
+            icon="keyboard-outline"
+            label={pay.scan.typeInstead}
+            onPress={() => setPrefersTyping(true)}
+          />
+        }
+      >
+        {tabs}
+        {access === 'granted' && <Scanner aim={pay.scan.aim} lookup={lookup} />}
+      </Page>
+    );
+  }
+
+  const send = (): void => {
+    const text = code.read();
+    if (text !== null) lookup.lookUp(text);
+  };
+  return (
+    <Page
+      title={pay.title}
+      footer={
+        <Button
+          label={general.continue}
+          busy={lookup.isBusy}
+          disabled={!connection.isOnline}
+          onPress={send}
+        />
+      }
+    >
+      {tabs}
+      <TextField
+        label={pay.scan.label}
+        hint={pay.scan.hint}
+        // Most codes are digits, but a store may have letters in its own.
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        autoComplete="off"
+        onSubmit={send}
+        {...code.props}
+      />
+      {hasNoCamera ? (
+        <CameraOff access={access} />
+      ) : (
+        <Button
+          variant="plain"
+          icon="camera-outline"
+          label={pay.scan.useCamera}
+          onPress={() => setPrefersTyping(false)}
+        />
+      )}
+    </Page>
+  );
+});

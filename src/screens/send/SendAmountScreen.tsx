@@ -1,0 +1,72 @@
+import { observer } from 'mobx-react';
+import { useState } from 'react';
+import * as field from '#contract/fields';
+import { countCharacters } from '#contract/typing';
+import { Amount } from '../../components/Amount';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Fact } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useTexts } from '../../modules/texts';
+import { useMemberModules } from '../../modules/wiring';
+import { inFours } from '../../utils/digits';
+import { AmountEntry, useAmount } from '../parts/AmountEntry';
+import { ReviewButton } from '../parts/MoneyButton';
+import { Page } from '../parts/Page';
+import { Party } from '../parts/Party';
+import type { RouteProps } from '../routes';
+
+export const SendAmountScreen = observer(function SendAmountScreen({
+  route,
+}: RouteProps<'SendAmount'>) {
+  const { memberNo, maskedName, isFirstTransfer } = route.params;
+  const { money } = useTexts();
+  const { send } = money;
+  const { wallet } = useMemberModules().member.me;
+  const amount = useAmount();
+  const [typedMessage, setTypedMessage] = useState('');
+  const message = field.message.safeParse(typedMessage).data;
+  const order =
+    amount.yen === null || message === undefined ? null : { memberNo, amount: amount.yen, message };
+  const count = send.messageCount(countCharacters(typedMessage.trim()));
+
+  const recipient = <Party icon="account-outline" label={send.to} name={maskedName} />;
+  const footer = (
+    <ReviewButton
+      label={send.review}
+      isReady={order !== null}
+      title={send.review}
+      confirmLabel={send.confirm(amount.yen ?? 0)}
+      action="transfer"
+      order={order}
+    >
+      {recipient}
+      <Amount yen={amount.yen ?? 0} size={56} />
+      {isFirstTransfer && <Notice tone="danger" icon="shield-alert-outline" {...send.firstTime} />}
+      <Card>
+        <Fact label={send.memberNo.label}>{inFours(memberNo)}</Fact>
+        {message ? <Fact label={send.message}>{message}</Fact> : null}
+      </Card>
+      <Text variant="caption" color="quiet">
+        {send.final}
+      </Text>
+    </ReviewButton>
+  );
+  return (
+    <Page title={send.title} footer={footer}>
+      {recipient}
+      <AmountEntry amount={amount} hint={money.balance(wallet.balanceTotal)}>
+        <TextField
+          label={send.messageLabel}
+          value={typedMessage}
+          onChange={setTypedMessage}
+          hint={count}
+          error={message === undefined ? `${send.messageInvalid} (${count})` : undefined}
+          autoComplete="off"
+          enterKeyHint="done"
+        />
+      </AmountEntry>
+    </Page>
+  );
+});

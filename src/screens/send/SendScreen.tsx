@@ -1,0 +1,75 @@
+import { observer } from 'mobx-react';
+import { useState, type ReactElement } from 'react';
+import type { Recipient } from '#contract/entities';
+import * as field from '#contract/fields';
+import { Button } from '../../components/Button';
+import { useCameraAccess } from '../../components/camera';
+import { Segmented } from '../../components/Choices';
+import { DigitsField } from '../../components/TextField';
+import { useTexts } from '../../modules/texts';
+import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { CameraOff } from '../parts/CameraOff';
+import { Page } from '../parts/Page';
+import { Scanner, useLookup, type Lookup } from '../parts/Scanner';
+import { useField } from '../parts/useField';
+import { useStack } from '../routes';
+
+export const SendScreen = observer(function SendScreen() {
+  const { general, money } = useTexts();
+  const { send } = money;
+  const { connection } = useAppModules();
+  const { lookup } = useMemberModules();
+  const stack = useStack();
+  const [tab, setTab] = useState<'number' | 'scan'>('number');
+  const memberNo = useField(field.memberNo, send.memberNo.invalid);
+  const toAmount = (recipient: Recipient): void => stack.navigate('SendAmount', recipient);
+  const byNumber = useLookup((typed) => lookup.findRecipientByNumber(typed), toAmount);
+  const byCode = useLookup((code) => lookup.findRecipientByCode(code), toAmount);
+
+  const find = (): void => {
+    const typed = memberNo.read();
+    if (typed !== null) byNumber.lookUp(typed);
+  };
+  const next = (
+    <Button
+      label={general.continue}
+      busy={byNumber.isBusy}
+      disabled={!connection.isOnline}
+      onPress={find}
+    />
+  );
+  return (
+    <Page title={send.title} footer={tab === 'number' ? next : undefined}>
+      <Segmented
+        label={send.how}
+        options={[
+          { value: 'number', label: send.tabs.number, icon: 'dialpad' },
+          { value: 'scan', label: send.tabs.scan, icon: 'qrcode-scan' },
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'number' ? (
+        <DigitsField
+          label={send.memberNo.label}
+          hint={send.memberNo.hint}
+          onSubmit={find}
+          {...memberNo.props}
+        />
+      ) : (
+        <ScanRecipient lookup={byCode} />
+      )}
+    </Page>
+  );
+});
+
+function ScanRecipient({ lookup }: { lookup: Lookup }): ReactElement | null {
+  const { aim } = useTexts().money.send;
+  const access = useCameraAccess();
+  if (access === 'asking') return null;
+  return access === 'granted' ? (
+    <Scanner aim={aim} lookup={lookup} />
+  ) : (
+    <CameraOff access={access} />
+  );
+}

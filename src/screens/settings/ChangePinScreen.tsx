@@ -1,0 +1,49 @@
+import { observer } from 'mobx-react';
+import { Button } from '../../components/Button';
+import { showFlash } from '../../components/Flash';
+import { Notice } from '../../components/Notice';
+import { useTexts } from '../../modules/texts';
+import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { Page } from '../parts/Page';
+import { NewPinFields, PinField, useNewPin, usePin } from '../parts/PinFields';
+import { useSubmit } from '../parts/useReport';
+import { useStack } from '../routes';
+
+export const ChangePinScreen = observer(function ChangePinScreen() {
+  const texts = useTexts().settings.pin;
+  const { connection } = useAppModules();
+  const { account, member } = useMemberModules();
+  const stack = useStack();
+  const { isBusy, submit } = useSubmit();
+  const current = usePin();
+  const next = useNewPin();
+
+  const change = (): void => {
+    const [currentPin, pin] = [current.read(), next.read()];
+    if (currentPin === null || pin === null) return;
+    submit(
+      () => account.setPin(pin, currentPin),
+      () => {
+        showFlash({ tone: 'brand', title: texts.changed });
+        if (stack.isFocused()) stack.goBack();
+      },
+    );
+  };
+  return (
+    <Page
+      title={texts.title}
+      footer={
+        <Button
+          label={texts.title}
+          busy={isBusy}
+          disabled={!connection.isOnline}
+          onPress={change}
+        />
+      }
+    >
+      {member.me.user.mustChangePin && <Notice icon="lock-outline" body={texts.temporary} />}
+      <PinField pin={current} label={texts.current} hint={undefined} />
+      <NewPinFields pin={next} label={texts.new} />
+    </Page>
+  );
+});

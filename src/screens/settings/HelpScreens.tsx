@@ -1,0 +1,51 @@
+import { observer } from 'mobx-react';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { LinkRow } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useTexts } from '../../modules/texts';
+import { useAppModules } from '../../modules/wiring';
+import { TermsText, useFreshTerms } from '../onboarding/TermsText';
+import { Page } from '../parts/Page';
+import { useOpenLink } from '../parts/useOpenLink';
+import { Waiting } from '../parts/Waiting';
+
+export const TermsScreen = observer(function TermsScreen() {
+  useFreshTerms();
+  return (
+    <Page title={useTexts().onboarding.terms.title}>
+      <TermsText />
+    </Page>
+  );
+});
+
+export const SupportScreen = observer(function SupportScreen() {
+  const texts = useTexts().settings.support;
+  const { config } = useAppModules().region;
+  const openLink = useOpenLink();
+  if (!config.value) {
+    return (
+      <Page title={texts.title}>
+        <Waiting hasFailed={config.hasFailed} onRetry={() => config.refresh()} />
+      </Page>
+    );
+  }
+  const { phone, email } = config.value.support;
+  const call = (): void => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
+  return (
+    <Page title={texts.title} footer={<Button icon="phone" label={texts.call} onPress={call} />}>
+      <Text>{texts.body}</Text>
+      <RowCard>
+        <LinkRow icon="phone-outline" title={phone} detail={texts.phone} onPress={call} />
+        {email !== null && (
+          <LinkRow
+            icon="email-outline"
+            title={email}
+            detail={texts.email}
+            onPress={() => openLink(`mailto:${email}`)}
+          />
+        )}
+      </RowCard>
+    </Page>
+  );
+});

@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react';
+import { Button } from '../../components/Button';
+import { showFlash } from '../../components/Flash';
+import { Notice } from '../../components/Notice';
+import { useTexts } from '../../modules/texts';
+import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { Page } from '../parts/Page';
+import { PinField, usePin } from '../parts/PinFields';
+import { useSubmit } from '../parts/useReport';
+import { useStack } from '../routes';
+
+export const RemoveBankScreen = observer(function RemoveBankScreen() {
+  const texts = useTexts().settings.bank;
+  const { connection } = useAppModules();
+  const { account } = useMemberModules();
+  const stack = useStack();
+  const { isBusy, submit } = useSubmit();
+  const pin = usePin();
+
+  const remove = (): void => {
+    const typed = pin.read();
+    if (typed === null) return;
+    submit(
+      () => account.removeBank(typed),
+      () => {
+        showFlash({ tone: 'brand', title: texts.removed });
+        stack.popTo('Settings');
+      },
+    );
+  };
+  return (
+    <Page
+      title={texts.remove}
+      footer={
+        <Button
+          variant="danger"
+          label={texts.remove}
+          busy={isBusy}
+          disabled={!connection.isOnline}
+          onPress={remove}
+        />
+      }
+    >
+      <Notice tone="danger" body={texts.removeWarning} />
+      <PinField pin={pin} />
+    </Page>
+  );
+});

@@ -1,0 +1,117 @@
+import { observer } from 'mobx-react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card, RowCard } from '../../components/Card';
+import { Fact, LinkRow } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { useTexts } from '../../modules/texts';
+import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { formatMobileNumber, inFours } from '../../utils/digits';
+import { Page } from '../parts/Page';
+import { useAccountNames } from '../parts/Party';
+import { useStack } from '../routes';
+
+export const SettingsScreen = observer(function SettingsScreen() {
+  const { general, money, onboarding, pay, settings } = useTexts();
+  const { preferences, session } = useAppModules();
+  const { user, identity, bankAccount } = useMemberModules().member.me;
+  const stack = useStack();
+  const account = useAccountNames(bankAccount);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  const { language, textScale } = preferences.choices;
+  return (
+    <Page title={settings.title}>
+      <Card>
+        {identity.fullName !== null && <Text variant="heading">{identity.fullName}</Text>}
+        <Fact label={money.send.memberNo.label}>{inFours(user.memberNo)}</Fact>
+        <Fact label={settings.signedInWith}>
+          {user.phone ? formatMobileNumber(user.phone) : user.email}
+        </Fact>
+      </Card>
+      <Section title={settings.sections.account}>
+        <LinkRow
+          icon="bank-outline"
+          title={settings.bank.title}
+          detail={account?.brief ?? settings.bank.none}
+          onPress={() => stack.navigate(account ? 'BankAccount' : 'Setup')}
+        />
+        {user.hasPin && (
+          <LinkRow
+            icon="lock-outline"
+            title={settings.pin.title}
+            onPress={() => stack.navigate('ChangePin')}
+          />
+        )}
+      </Section>
+      <Section title={settings.sections.display}>
+        <LinkRow
+          icon="format-size"
+          title={settings.textSize.title}
+          detail={settings.textSize.names[textScale]}
+          onPress={() => stack.navigate('TextSize')}
+        />
+        <LinkRow
+          icon="translate"
+          title={settings.language.title}
+          detail={settings.language[language]}
+          onPress={() => stack.navigate('Language')}
+        />
+      </Section>
+      <Section title={settings.sections.help}>
+        <LinkRow
+          icon="help-circle-outline"
+          title={pay.how}
+          onPress={() => stack.navigate('HowToPay')}
+        />
+        <LinkRow
+          icon="phone-outline"
+          title={settings.support.title}
+          onPress={() => stack.navigate('Support')}
+        />
+        <LinkRow
+          icon="file-document-outline"
+          title={onboarding.terms.title}
+          onPress={() => stack.navigate('Terms')}
+        />
+      </Section>
+      <RowCard>
+        <LinkRow
+          icon="logout"
+          title={settings.signOut.title}
+          onPress={() => setIsSigningOut(true)}
+        />
+        <LinkRow
+          icon="account-remove-outline"
+          isDanger
+          title={settings.delete.title}
+          onPress={() => stack.navigate('DeleteAccount')}
+        />
+      </RowCard>
+      <Sheet
+        visible={isSigningOut}
+        title={settings.signOut.question}
+        closeLabel={general.close}
+        onClose={() => setIsSigningOut(false)}
+        footer={<Button label={settings.signOut.title} onPress={() => session.signOut('chosen')} />}
+      >
+        <Text>{settings.signOut.body}</Text>
+      </Sheet>
+    </Page>
+  );
+});
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" color="quiet" bold>
+        {title}
+      </Text>
+      <RowCard>{children}</RowCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.s } });
