@@ -19,3 +19,8 @@ body {
   flex-direction: column;
   height: 100dvh;
 }
+
+/* Breaks Japanese lines between phrases. The app goes without, to wrap as it does on a phone. */
+.phrases {
+  word-break: auto-phrase;
+}

@@ -70,7 +70,8 @@ export const en = {
       no_amount: 'Enter the amount.',
       bad_amount: 'Enter whole yen, from ¥1 to ¥99,999,999.',
       scanned_too_soon: 'Check the amount and press Next before you scan the code.',
-      not_a_pay_code: 'This is not a pay code. Ask the customer to tap Pay and show their code.',
+      not_a_pay_code:
+        'This is not a pay code, which has 24 digits. Ask the customer to tap Pay and show their code.',
     },
   },
 

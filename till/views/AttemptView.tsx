@@ -112,7 +112,7 @@ const Failed = observer(function Failed({ attempt, counter, reason }: Props & { 
           </Text>
           <Amount yen={attempt.amount} size={44} color="card" />
         </View>
-        <Text variant="heading" color="card">
+        <Text variant="heading" color="card" centered>
           {reason}
         </Text>
       </View>
@@ -122,7 +122,7 @@ const Failed = observer(function Failed({ attempt, counter, reason }: Props & { 
 });
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.l },
+  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
   failed: { borderRadius: radius.panel, padding: space.xl },
   words: { alignSelf: 'stretch' },
 });

@@ -6,7 +6,7 @@ import { Button } from '../../src/components/Button';
 import { CodeScanner, useCameraAccess } from '../../src/components/camera';
 import { Keypad } from '../../src/components/Keypad';
 import { Notice } from '../../src/components/Notice';
-import { Screen } from '../../src/components/Screen';
+import { Screen, Spacer } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
 import { DigitsField } from '../../src/components/TextField';
 import { codeColors, radius } from '../../src/components/theme';
@@ -41,6 +41,7 @@ const AmountStep = observer(function AmountStep({ sale }: Props) {
           error={sale.problem && words.problems[sale.problem]}
         />
       </View>
+      <Spacer />
       <Keypad
         deleteLabel={words.deleteKey}
         onKey={(key) => {
@@ -67,8 +68,8 @@ const CodeStep = observer(function CodeStep(props: Props & { amount: number }) {
     <Screen
       footer={
         <>
-          <Button label={words.take} onPress={submit} disabled={isOffline} />
           <Button label={words.changeAmount} variant="plain" onPress={() => sale.changeAmount()} />
+          <Button label={words.take} onPress={submit} disabled={isOffline} />
         </>
       }
     >

@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="../page.css" />
     <script type="module" src="./main.tsx"></script>
   </head>
-  <body>
+  <body class="phrases">
     <div id="root"></div>
   </body>
 </html>
