@@ -106,7 +106,9 @@ export async function startServer(
     async stop() {
       await worker.stop();
       sockets.engine.close();
-      await app.close();
+      // close() ends only the connections that are idle now; a busy one would be kept alive after.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+      await app.close().finally(() => clearInterval(sweep));
       await metrics?.close();
       await db.close();
     },

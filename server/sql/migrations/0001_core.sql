@@ -313,8 +313,15 @@ create index on bank_instructions (created_at) where status = 'pending';
 
 -- What the money functions pass to each other ------------------------------------------------
 
--- `n` is the request's place in its batch.
-create type money_request as (n integer, caller_id uuid, client_tx_id text, body jsonb);
+create type money_request as (
+  -- Its place in the batch.
+  n integer,
+  caller_id uuid,
+  client_tx_id text,
+  body jsonb,
+  -- A transfer's recipient, or the customer in a store's request.
+  other_member_id uuid
+);
 
 create type decision as (transaction_id uuid, refusal jsonb);
 

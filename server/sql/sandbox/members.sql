@@ -4,7 +4,7 @@
 create or replace function sandbox.request(p_member_id uuid, p_kind request_kind, p_body jsonb)
 returns uuid language plpgsql as $$
 declare
-  v_requests money_request[] := array[row(1, p_member_id, gen_random_uuid(), p_body)::money_request];
+  v_requests money_request[] := array[row(1, p_member_id, gen_random_uuid(), p_body, null)::money_request];
   v_now timestamptz := begin_booking();
   v_decisions decision[] := decide_member_requests(p_kind, v_requests, v_now);
 begin

@@ -1,11 +1,17 @@
 import closeWithGrace from 'close-with-grace';
+import { isPassing } from '../db/passingErrors';
 
 /** Longer than any request or bank call may take. */
 const graceMs = 15_000;
 
 /** On Ctrl-C or SIGTERM, lets what is under way finish, then exits. */
 export function stopOnSignal(stop: () => Promise<void>): void {
-  closeWithGrace({ delay: graceMs }, async ({ err }) => {
+  // The job worker does not await its own bookkeeping, which fails when the database restarts.
+  // Nothing is lost by that: chase_bank() sends an unanswered job again.
+  process.on('unhandledRejection', (error) => {
+    if (!isPassing(error)) throw error;
+  });
+  closeWithGrace({ delay: graceMs, skip: ['unhandledRejection'] }, async ({ err }) => {
     if (err) console.error(err);
     await stop();
   });

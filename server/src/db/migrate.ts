@@ -30,7 +30,7 @@ const limitFunctions = [
   ...Object.entries(limits).map(
     ([name, value]) =>
       `create or replace function limits.${snakeCase(name)}() returns integer
-       language sql immutable as 'select ${value}';`,
+       language sql immutable return ${value};`,
   ),
 ].join('\n');
 

@@ -1,17 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import pg from 'pg';
 import { refusals, type RecordedRefusal } from '#contract/errors';
+import { isPassing } from '../db/passingErrors';
 import { Overloaded, Refused } from '../refusal';
-
-/** Connection, rollback, resource, lock and shutdown errors: the same request may work next time. */
-const passingSqlStates = /^(08|40|53|55|57)/;
-const connectionTrouble = /ECONN|ENOENT|ETIMEDOUT|EPIPE|Connection terminated|timeout exceeded/;
-
-export function isPassing(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return passingSqlStates.test(error.code ?? '');
-  const { code, message } = error as FastifyError;
-  return error instanceof Overloaded || connectionTrouble.test(`${code} ${message}`);
-}
 
 export function sendRefusal(
   reply: FastifyReply,

@@ -10,9 +10,8 @@ $$;
 
 -- Pays with each live token, and gives its member's request the same outcome as the store's.
 -- A declined token is used up too. Gives the decisions in order.
-create or replace function redeem_pay_tokens(
-  p_requests money_request[], p_locked uuid[], p_now timestamptz
-) returns decision[] language plpgsql as $$
+create or replace function redeem_pay_tokens(p_requests money_request[], p_now timestamptz)
+returns decision[] language plpgsql as $$
 declare
   v_orders payment_order[];
   v_live_tokens text[];
@@ -27,7 +26,7 @@ begin
          array_agg(case when is_live then token.token end)
   into v_orders, v_live_tokens
   from unnest(p_requests) request
-  left join pay_tokens token on token.token = request.body ->> 'token' and token.member_id = any (p_locked)
+  left join pay_tokens token on token.token = request.body ->> 'token' and token.member_id = request.other_member_id
   left join members member on member.id = token.member_id
   left join requests issued on (issued.caller_id, issued.client_tx_id) = (token.member_id, token.client_tx_id),
   lateral (

@@ -15,9 +15,9 @@ begin
       )::payment_order
       from unnest(p_requests)
     ), p_now);
-  end if;
-
-  if p_kind = 'coupon_purchase' then
+  elsif p_kind = 'transfer' then
+    return book_transfers(p_requests, p_now);
+  elsif p_kind = 'coupon_purchase' then
     perform lock_offers_on_sale(array(select (body ->> 'offerId')::uuid from unnest(p_requests)), p_now);
   end if;
 
@@ -25,9 +25,6 @@ begin
     select case p_kind
       when 'charge' then book_charge(caller_id, client_tx_id, (body -> 'amount')::integer, p_now)
       when 'return' then book_return(caller_id, client_tx_id, (body -> 'amount')::integer, p_now)
-      when 'transfer' then book_transfer(
-        caller_id, client_tx_id, body ->> 'memberNo', (body -> 'amount')::integer, body ->> 'message', p_now
-      )
       when 'coupon_purchase' then book_coupon_purchase(
         caller_id, client_tx_id, (body ->> 'offerId')::uuid, (body -> 'quantity')::integer, p_now
       )

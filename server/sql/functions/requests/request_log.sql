@@ -1,7 +1,12 @@
--- A member's request must wait if the wallet is held elsewhere, or by an earlier one in the batch.
-create or replace function is_busy(p_member_id uuid, p_n integer, p_member_ids uuid[], p_locked uuid[])
-returns boolean language sql immutable as $$
-  select p_member_id <> all (p_locked) or array_position(p_member_ids, p_member_id) < p_n
+-- Request `p_n` must wait if this member's wallet is held elsewhere, or by an earlier request of the
+-- batch. So each request that goes ahead sees wallets that no other in its batch changes.
+create or replace function is_busy(
+  p_member_id uuid, p_n integer, p_locked uuid[], p_caller_ids uuid[], p_other_member_ids uuid[]
+) returns boolean language sql immutable as $$
+  select p_member_id is not null and (
+    p_member_id <> all (p_locked)
+    or least(array_position(p_caller_ids, p_member_id), array_position(p_other_member_ids, p_member_id)) < p_n
+  )
 $$;
 
 -- An id that was abandoned first has no kind, and answers ABANDONED to whatever comes late.

@@ -23,14 +23,17 @@ declare
   v_inactive money_request[];
   v_inactive_decisions decision[];
 begin
-  select array_agg(row(n, member_id, client_tx_id, body)::money_request),
+  select array_agg(row(n, member_id, client_tx_id, body, recipient_id)::money_request),
          array_agg(member_id),
          array_agg(sign_in_id),
-         array_agg(case when p_kind = 'transfer' then member_with_number(body ->> 'memberNo') end)
+         array_agg(recipient_id)
   into v_requests, v_member_ids, v_sign_in_ids, v_recipient_ids
   from rows from (
     jsonb_to_recordset(p_batch) as (member_id uuid, sign_in_id uuid, client_tx_id text, body jsonb)
-  ) with ordinality item (member_id, sign_in_id, client_tx_id, body, n);
+  ) with ordinality item (member_id, sign_in_id, client_tx_id, body, n)
+  left join lateral (
+    select id from members where p_kind = 'transfer' and member_no = body ->> 'memberNo' offset 0
+  ) recipient (recipient_id) on true;
 
   v_locked := try_lock_wallets(v_member_ids || array_remove(v_recipient_ids, null));
   v_now := begin_booking();
@@ -38,8 +41,8 @@ begin
   with checked as materialized (
     select request,
            member.id is not null and (
-             is_busy(request.caller_id, request.n, v_member_ids, v_locked)
-             or coalesce(v_recipient_ids[request.n] <> all (v_locked), false)
+             is_busy(request.caller_id, request.n, v_locked, v_member_ids, v_recipient_ids)
+             or is_busy(request.other_member_id, request.n, v_locked, v_member_ids, v_recipient_ids)
            ) as busy,
            case
              when member.sign_in_id is distinct from v_sign_in_ids[request.n]

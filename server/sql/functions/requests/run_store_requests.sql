@@ -24,22 +24,20 @@ declare
   v_turned_away jsonb[];
   v_admitted money_request[];
 begin
-  select array_agg(row(n, key.store_id, client_tx_id, body)::money_request),
-         array_agg(case
-           when key.store_id is null then null
-           when p_kind = 'redemption' then (select member_id from pay_tokens where token = body ->> 'token')
-           else (
-             select member_id from transactions
-             where id = (body ->> 'transactionId')::uuid and store_id = key.store_id
-           )
-         end),
+  select array_agg(row(n, key.store_id, client_tx_id, body, payer_id)::money_request),
+         array_agg(payer_id),
          array_agg(store_request_lock(key.store_id, client_tx_id)),
          array_agg(pg_try_advisory_xact_lock(store_request_lock(key.store_id, client_tx_id)))
   into v_requests, v_payer_ids, v_id_locks, v_has_id_lock
   from rows from (
     jsonb_to_recordset(p_batch) as (key text, client_tx_id text, body jsonb)
   ) with ordinality item (key, client_tx_id, body, n)
-  left join live_store_key(item.key) key on true;
+  left join live_store_key(item.key) key on true
+  left join lateral (
+    select member_id from pay_tokens where token = body ->> 'token' and key.store_id is not null
+    union all
+    select member_id from transactions where id = (body ->> 'transactionId')::uuid and store_id = key.store_id
+  ) payer (payer_id) on true;
 
   v_locked := try_lock_wallets(array_remove(v_payer_ids, null));
   v_now := begin_booking();
@@ -49,8 +47,7 @@ begin
            request.caller_id is not null and (
              not v_has_id_lock[request.n]
              or array_position(v_id_locks, v_id_locks[request.n]) < request.n
-             or v_payer_ids[request.n] is not null
-               and is_busy(v_payer_ids[request.n], request.n, v_payer_ids, v_locked)
+             or is_busy(request.other_member_id, request.n, v_locked, null, v_payer_ids)
            ) as busy,
            case
              when request.caller_id is null then refusal('UNAUTHENTICATED')
@@ -64,7 +61,7 @@ begin
   -- In one order of stores, so that two batches cannot deadlock on the counters.
   counted as materialized (
     select request, busy, is_new, coalesce(turned_away, case
-             when p_kind = 'redemption' and is_new and not busy and v_payer_ids[(request).n] is null
+             when p_kind = 'redemption' and is_new and not busy and (request).other_member_id is null
                then count_wrong_token((request).caller_id)
            end) as turned_away
     from checked order by (request).caller_id
@@ -76,9 +73,9 @@ begin
   from (select * from counted order by (request).n) in_order;
 
   perform record_requests(p_kind, v_admitted, case p_kind
-    when 'redemption' then redeem_pay_tokens(v_admitted, v_locked, v_now)
+    when 'redemption' then redeem_pay_tokens(v_admitted, v_now)
     when 'refund' then array(
-      select book_refund(caller_id, (body ->> 'transactionId')::uuid, v_payer_ids[n], v_now)
+      select book_refund(caller_id, (body ->> 'transactionId')::uuid, other_member_id, v_now)
       from unnest(v_admitted)
     )
   end, v_now);

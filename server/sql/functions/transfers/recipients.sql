@@ -1,15 +1,3 @@
-create or replace function member_with_number(p_member_no text) returns uuid language plpgsql stable as $$
-begin
-  return (select id from members where member_no = p_member_no);
-end $$;
-
--- Someone who cannot receive money looks the same as nobody.
-create or replace function recipient_with_number(p_member_no text) returns uuid
-language plpgsql stable as $$
-begin
-  return (select id from members member where member_no = p_member_no and inactive_refusal(member) is null);
-end $$;
-
 -- 山田 太郎 becomes 山＊＊ 太＊＊. A given name of one character is hidden whole.
 create or replace function masked_name(p_full_name text) returns text language sql immutable as $$
   select regexp_replace(regexp_replace(p_full_name, '(^| )[^ ]$', '\1＊'), '([^ ])[^ ]*', '\1＊＊', 'g')
@@ -38,5 +26,7 @@ language sql as $$
       where member_id = p_member_id and type = 'transfer_out' and counterparty_id = recipient.member_id
     )
   )
-  from identities recipient where member_id = recipient_with_number(p_member_no);
+  from members member join identities recipient on recipient.member_id = member.id
+  -- Someone who cannot receive money looks the same as nobody.
+  where member_no = p_member_no and inactive_refusal(member) is null;
 $$;

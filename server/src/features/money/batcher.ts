@@ -1,4 +1,4 @@
-import { isPassing } from '../../http/errors';
+import { isPassing } from '../../db/passingErrors';
 import { Overloaded } from '../../refusal';
 
 const maxBatchesInFlight = 2;

@@ -1,0 +1,14 @@
+import pg from 'pg';
+import { Overloaded } from '../refusal';
+
+/** Connection, rollback, resource, lock and shutdown errors. */
+const passingSqlStates = /^(08|40|53|55|57)/;
+const connectionTrouble =
+  /ECONN|ENOENT|ETIMEDOUT|EPIPE|Connection terminated|not queryable|timeout exceeded/;
+
+/** Whether the fault is the moment's rather than the request's, so that asking again may work. */
+export function isPassing(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return passingSqlStates.test(error.code ?? '');
+  const { code, message } = error as NodeJS.ErrnoException;
+  return error instanceof Overloaded || connectionTrouble.test(`${code} ${message}`);
+}
