@@ -19,6 +19,7 @@ import { Gate } from './http/gate';
 import { listenOn } from './http/listenOn';
 import { servePages } from './http/pages';
 import { Router } from './http/router';
+import { supervise } from './jobs/supervise';
 import { startWorker } from './jobs/worker';
 import { webRoot } from './paths';
 import { relayAnnouncements } from './realtime/announcements';
@@ -99,7 +100,7 @@ export async function startServer(
   if (metrics) await listenOn(metrics, settings.METRICS_HOST, settings.METRICS_PORT ?? 0);
   const url = await listenOn(app, settings.HOST, settings.PORT);
   const bank = new BankGateway(new URL(gateway.url, url).href, gatewayMessages);
-  const worker = await startWorker(context, bank, host, app.log);
+  const worker = await supervise(() => startWorker(context, bank, host, app.log), app.log);
 
   return {
     url,
