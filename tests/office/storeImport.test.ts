@@ -1,0 +1,76 @@
+import { writeFileSync } from 'node:fs';
+import { beforeEach, expect, test } from 'vitest';
+import { createDatabase, query } from '../support/postgres';
+import { officeAt, scratchFolder } from './support/office';
+
+const scratch = scratchFolder();
+let DATABASE_URL;
+
+beforeEach(async () => {
+  const { TEST_CLUSTER_URL, TEST_SANDBOX_TEMPLATE } = process.env;
+  DATABASE_URL = await createDatabase(TEST_CLUSTER_URL, TEST_SANDBOX_TEMPLATE);
+});
+
+function importList(lines, ...args) {
+  writeFileSync(scratch('list.csv'), lines.join('\n'));
+  return officeAt({ DATABASE_URL }).run('stores', 'import', scratch('list.csv'), ...args);
+}
+
+const imported = () =>
+  query(
+    DATABASE_URL,
+    `select store_code, name, note, account_number from stores left join payout_accounts on store_id = id
+     where area = '港' order by name`,
+  );
+const logSize = () => query(DATABASE_URL, 'select count(*) from operator_log');
+
+const list = [
+  '店舗コード,店舗名,地区,備考,銀行コード,支店コード,預金種目,口座番号,口座名義',
+  '0012,A商店,港,水曜定休,1,1,普通,12345,エーショウテン',
+  ',B商店,港,,,,,,',
+];
+
+test('a list adds its stores with their zeros and new codes, and a second time changes nothing', async () => {
+  expect(await importList(list)).toMatch(/name +← column 2 "店舗名".*2 added, 0 changed/s);
+  expect(await imported()).toEqual([
+    { store_code: '0012', name: 'A商店', note: '水曜定休', account_number: '0012345' },
+    {
+      store_code: expect.stringMatching(/^\d{10}$/),
+      name: 'B商店',
+      note: null,
+      account_number: null,
+    },
+  ]);
+
+  const logged = await logSize();
+  expect(await importList(list)).toContain('0 added, 0 changed, 2 unchanged');
+  expect(await logSize()).toEqual(logged);
+});
+
+test('a later list changes only what it says, names the change, and deletes nothing', async () => {
+  await importList(list);
+  const printed = await importList([list[0], '0012,A商会,,,1,1,普通,7654321,エー']);
+  expect(printed).toContain('Row 2 changes A商店 (0012): name, account');
+  expect(await imported()).toMatchObject([
+    { name: 'A商会', note: '水曜定休', account_number: '7654321' },
+    { name: 'B商店' },
+  ]);
+});
+
+test('a dry run saves nothing, nor does a list with a bad row', async () => {
+  expect(await importList(list, '--dry-run')).toContain('2 added');
+  await expect(importList([...list, '', '0013,,港'])).rejects.toThrow('Row 5 has no store name');
+  expect(await imported()).toEqual([]);
+});
+
+test('two imports at once add each store once, across several batches', async () => {
+  const rows = Array.from({ length: 1_100 }, (_, index) => `店${index},港`);
+  writeFileSync(scratch('long.csv'), ['店名,地区', ...rows].join('\n'));
+  const run = () => officeAt({ DATABASE_URL }).attempt('stores', 'import', scratch('long.csv'));
+  const runs = await Promise.all([run(), run()]);
+  expect(runs.map(({ status, stderr }) => [status, stderr]).sort()).toEqual([
+    [0, ''],
+    [0, '1000 of 1100 stores…\n1100 of 1100 stores…\n'],
+  ]);
+  expect(await imported()).toHaveLength(1_100);
+});
