@@ -6,7 +6,7 @@ import type { Deployment } from './deployments';
 import type { Dice } from './dice';
 import { Journal, type Entry } from './journal';
 import { townLife } from './load';
-import { Tally } from './tally';
+import { count, Tally } from './tally';
 import { foundTown } from './town';
 import { verify } from './verify';
 
@@ -18,6 +18,7 @@ export interface Plan {
 
 const kindsOfOperation = 8;
 const calmAtBankMs = 4_000;
+const killsPerReport = 10;
 
 function tallyOutcomes(entries: Entry[]): Map<string, Tally> {
   const byKind = new Map<string, Tally>();
@@ -50,6 +51,9 @@ export async function runPhase(deployment: Deployment, plan: Plan, dice: Dice) {
     for (; kills < plan.kills; kills++) {
       while (journal.entries.length < gap * (kills + 1)) await setTimeout(10);
       await deployment.strike(kills + 1);
+      if ((kills + 1) % killsPerReport === 0) {
+        console.error(`  … ${count(journal.entries.length)} operations, ${kills + 1} kills`);
+      }
     }
   }
   async function upsetBank() {
@@ -68,7 +72,6 @@ export async function runPhase(deployment: Deployment, plan: Plan, dice: Dice) {
   if (succeeded.length < kindsOfOperation)
     journal.problems.push('Some kind of operation never succeeded');
 
-  const count = (n: number) => n.toLocaleString('en');
   return {
     problems: journal.problems,
     summary: [

@@ -1,3 +1,5 @@
+export const count = (n: number): string => n.toLocaleString('en');
+
 /** Counts what happened, by name. */
 export class Tally {
   private readonly counts = new Map<string, number>();
@@ -13,7 +15,7 @@ export class Tally {
   toString(): string {
     return [...this.counts]
       .sort(([, a], [, b]) => b - a)
-      .map(([name, count]) => `${count.toLocaleString('en')} ${name}`)
+      .map(([name, times]) => `${count(times)} ${name}`)
       .join(', ');
   }
 }
