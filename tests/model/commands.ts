@@ -1,0 +1,49 @@
+// What the model and the server are both told, and how both answer.
+// Members, stores, offers and payments are named by their place in the model's lists.
+
+export type BankMode = 'ok' | 'hold' | 'refuse';
+
+export type MemberRequest = { member: number; id: string } & (
+  | { op: 'charge' | 'return'; amount: number }
+  | { op: 'pay'; store: number; amount: number; couponAmount: number }
+  | { op: 'transfer'; recipient: number; amount: number }
+  | { op: 'buy'; offer: number; quantity: number }
+  | { op: 'token'; useCoupons: boolean }
+);
+
+export type StoreRequest = { till: number; id: string } & (
+  { op: 'redeem'; token: number; amount: number } | { op: 'refund'; payment: number }
+);
+
+export type Request = MemberRequest | StoreRequest;
+export type Caller = { member: number } | { till: number };
+export type Inquiry = Caller & { op: 'read' | 'abandon'; id: string };
+
+export type AccountChange = { member: number } & (
+  { op: 'link'; account: number } | { op: 'unlink' } | { op: 'delete'; forfeitCoupons: boolean }
+);
+
+export type Happening =
+  | { op: 'freeze'; member: number; frozen: boolean }
+  | { op: 'bank'; mode: BankMode }
+  | { op: 'clock'; toMs: number };
+
+export type Command = Request | Inquiry | AccountChange | Happening;
+
+export interface Refusal {
+  code: string;
+  reason?: string;
+  remaining?: number;
+}
+
+export interface Transaction {
+  status: 'pending' | 'completed' | 'failed' | 'reversed';
+  amount: number;
+  couponAmount: number;
+}
+
+export interface Answer {
+  refusal?: Refusal;
+  transaction?: Transaction;
+  token?: number;
+}

@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { Chooser } from './chooser';
+import type { Command } from './commands';
+import { scenes } from './scenes';
+import type { State } from './state';
+
+const weights: Record<keyof typeof scenes, number> = {
+  charge: 14,
+  return: 5,
+  pay: 12,
+  transfer: 14,
+  buy: 10,
+  spendCoupons: 5,
+  redeem: 2,
+  refund: 7,
+  present: 8,
+  askAgain: 9,
+  reuseId: 2,
+  changeAmount: 2,
+  arriveLate: 2,
+  passTime: 7,
+  changeBankMode: 6,
+  freeze: 2,
+  changeAccount: 4,
+  restore: 7,
+  leave: 2,
+};
+
+const names = Object.keys(weights) as (keyof typeof scenes)[];
+
+export const stories = (sceneCount: number) =>
+  fc.array(
+    fc.record({
+      name: fc.oneof(
+        ...names.map((name) => ({ arbitrary: fc.constant(name), weight: weights[name] })),
+      ),
+      numbers: fc.array(fc.nat(), { minLength: 16, maxLength: 16 }),
+    }),
+    { minLength: sceneCount, maxLength: sceneCount },
+  );
+
+export type Story = ReturnType<typeof stories> extends fc.Arbitrary<infer Value> ? Value : never;
+
+export function* commandsOf(story: Story, state: State): Generator<Command> {
+  for (const { name, numbers } of story) yield* scenes[name](state, new Chooser(numbers));
+  yield { op: 'bank', mode: 'ok' };
+}
