@@ -71,7 +71,7 @@ export const en = {
       bad_amount: 'Enter whole yen, from ¥1 to ¥99,999,999.',
       scanned_too_soon: 'Check the amount and press Next before you scan the code.',
       not_a_pay_code:
-        'This is not a pay code, which has 24 digits. Ask the customer to tap Pay and show their code.',
+        'This is not a pay code, which has 24 digits. Ask the customer to tap Pay, then Present.',
     },
   },
 

@@ -8,16 +8,16 @@ import { pageLanguage, switchLanguage } from '../browser/language';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Sits on the page's ground instead of on a bar. */
+  isPlain?: boolean;
 }
 
-export const PageHeader = observer(function PageHeader({ title, subtitle }: Props) {
+export const PageHeader = observer(function PageHeader({ title, subtitle, isPlain }: Props) {
   const { colors } = useTheme();
   const otherLanguage = pageLanguage() === 'ja' ? 'English' : '日本語';
+  const bar = { backgroundColor: colors.card, borderColor: colors.line, borderBottomWidth: 1 };
   return (
-    <View
-      role="banner"
-      style={[styles.header, { backgroundColor: colors.card, borderColor: colors.line }]}
-    >
+    <View role="banner" style={[styles.header, !isPlain && bar]}>
       <View style={styles.words}>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {title}
@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.l,
     paddingRight: space.xs,
     paddingVertical: space.s,
-    borderBottomWidth: 1,
   },
   words: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { SignIn } from '#contract/routes/account';
 import { startSandbox, type Sandbox } from '../../support/sandbox';
-import { writeCameraVideo } from './cameraVideo';
+import { writeCameraVideo, type CodeFormat } from './cameraVideo';
 import { chromiumOptions } from './chromium';
 import { openAppIn } from './signIn';
 
@@ -25,8 +25,8 @@ interface TestFixtures {
   openApp: (member?: SignIn, device?: Page) => Promise<Page>;
   /** A page that shares no storage with the others: a second phone, or a till. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Puts a QR code in front of every camera that opens from now on. */
-  showToCamera: (text?: string) => void;
+  /** Puts a code, QR unless told otherwise, in front of every camera that opens from now on. */
+  showToCamera: (text?: string, format?: CodeFormat) => void;
   /** Kills the server, runs the steps, and starts it again on the same port and data. */
   whileServerIsDown: (steps: () => Promise<unknown>) => Promise<void>;
   /** Fails the test if a page threw an error or broke its content security policy. */
@@ -96,7 +96,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     }),
 
   showToCamera: async ({ cameraVideo }, use) => {
-    await use((text) => writeCameraVideo(cameraVideo, text));
+    await use((text, format) => writeCameraVideo(cameraVideo, text, format));
     writeCameraVideo(cameraVideo);
   },
 

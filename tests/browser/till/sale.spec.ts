@@ -30,6 +30,12 @@ test("the keypad and the camera take a payment once, on a phone's screen", async
   await expect(page.getByLabel('Amount')).toHaveValue('');
 });
 
+test('the camera reads the barcode too', async ({ page, showToCamera }) => {
+  showToCamera(await payer.code(), 'code128');
+  await enterAmount(page, 1_200);
+  await expect(result(page)).toHaveText(paid);
+});
+
 test('a code that is no pay code is turned away, and the sale goes on', async ({
   page,
   showToCamera,
