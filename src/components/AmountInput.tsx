@@ -28,7 +28,7 @@ export function AmountInput({
   hint,
   error,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isShort } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { masked } = formatWithMask({ text: value, mask: amountMask });
   const { fontSize, onLayout } = useFittedSize(`¥ ${masked}`, 52);
@@ -37,9 +37,11 @@ export function AmountInput({
   return (
     <View style={styles.field}>
       <View style={[styles.box, { backgroundColor: colors.card, borderColor: edge }]}>
-        <Text variant="caption" color="quiet" bold maxScale={1.5}>
-          {label}
-        </Text>
+        {!isShort && (
+          <Text variant="caption" color="quiet" bold style={styles.label}>
+            {label}
+          </Text>
+        )}
         <View style={styles.line} onLayout={onLayout}>
           <NativeText aria-hidden allowFontScaling={false} style={figures}>
             ¥
@@ -66,7 +68,7 @@ export function AmountInput({
       </View>
       {error !== undefined && <FieldError>{error}</FieldError>}
       {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="quiet">
+        <Text color="quiet" maxScale={1.4}>
           {hint}
         </Text>
       )}
@@ -80,9 +82,9 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card,
     paddingHorizontal: space.l,
-    paddingTop: space.m,
-    paddingBottom: space.xs,
+    paddingVertical: space.xs,
   },
+  label: { marginTop: space.s },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 68 },
   input: {
     flex: 1,

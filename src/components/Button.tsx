@@ -35,6 +35,7 @@ export function Button({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const isPlain = variant === 'plain';
+  const isMain = variant === 'primary' || variant === 'danger';
   const look = looks[disabled && !busy ? 'disabled' : variant];
   return (
     <Touchable
@@ -56,11 +57,11 @@ export function Button({
       {busy && <ActivityIndicator aria-hidden color={colors[look.ink]} />}
       {!busy && icon && <Icon name={icon} size={large ? 32 : 24} color={look.ink} />}
       <Text
-        variant={large ? 'title' : variant === 'primary' ? 'heading' : 'body'}
+        variant={large ? 'title' : isMain ? 'heading' : 'body'}
         color={look.ink}
         bold
         centered
-        maxScale={variant === 'primary' ? 1.35 : 1.5}
+        maxScale={isMain ? 1.35 : 1.5}
         style={styles.label}
       >
         {label}

@@ -54,10 +54,10 @@ function Card({ message }: { message: Flash }): ReactElement {
               <Icon name={tone === 'danger' ? 'alert-circle' : 'check-circle'} color={tone} />
             )}
             <View style={styles.words}>
-              <Text bold color={tone}>
+              <Text bold color={tone} maxScale={1.6}>
                 {title}
               </Text>
-              {body !== undefined && <Text>{body}</Text>}
+              {body !== undefined && <Text maxScale={1.6}>{body}</Text>}
             </View>
           </View>
         </ScrollView>

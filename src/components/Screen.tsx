@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode, RefAttributes } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import type { Action } from './Notice';
@@ -16,7 +16,7 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False where the content is a list that scrolls by itself. */
   scrolls?: boolean;
-  scrollProps?: ScrollViewProps;
+  scrollProps?: ComponentProps<typeof ScrollView> & RefAttributes<ScrollView>;
   children: ReactNode;
 }
 

@@ -43,12 +43,17 @@ export function Sheet({
       backdropTransitionInTiming={isStill ? 1 : 200}
       animationOutTiming={1}
       backdropTransitionOutTiming={1}
-      style={[styles.modal, { paddingTop: insets.top + space.l }]}
+      style={styles.modal}
     >
       <View
         style={[
           styles.sheet,
-          { backgroundColor: colors.ground, paddingBottom: Math.max(insets.bottom, space.l) },
+          {
+            backgroundColor: colors.ground,
+            borderColor: colors.line,
+            marginTop: insets.top + space.l,
+            paddingBottom: Math.max(insets.bottom, space.l),
+          },
         ]}
       >
         <View style={styles.header}>
@@ -80,11 +85,14 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
     width: '100%',
     maxWidth: maxContentWidth,
-    maxHeight: '100%',
+    alignSelf: 'center',
+    flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.panel,
     borderTopRightRadius: radius.panel,
   },

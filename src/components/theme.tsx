@@ -70,6 +70,8 @@ interface Theme {
   textScale: number;
   /** Text is so large for this screen that things side by side must stack. */
   isCramped: boolean;
+  /** The same for height: only the essentials of a screen fit without scrolling. */
+  isShort: boolean;
 }
 
 const ThemeContext = createContext<Theme>({
@@ -77,6 +79,7 @@ const ThemeContext = createContext<Theme>({
   isDark: false,
   textScale: 1,
   isCramped: false,
+  isShort: false,
 });
 
 interface Props {
@@ -86,12 +89,13 @@ interface Props {
 
 export function ThemeProvider({ textScale: setting = 1, children }: Props): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale, width, height } = useWindowDimensions();
   const textScale = Math.min(Math.max(fontScale, 1) * setting, maxTextScale);
   const isCramped = width / textScale < 290;
+  const isShort = height / textScale < 780;
   const theme = useMemo(
-    () => ({ colors: isDark ? dark : light, isDark, textScale, isCramped }),
-    [isDark, textScale, isCramped],
+    () => ({ colors: isDark ? dark : light, isDark, textScale, isCramped, isShort }),
+    [isDark, textScale, isCramped, isShort],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

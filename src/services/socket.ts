@@ -16,11 +16,12 @@ export type OpenSocket = <Events extends object>(options: SocketOptions<Events>)
 
 export function createSockets(baseUrl: string): OpenSocket {
   return ({ credential, events, onConnectionChange, onUnauthenticated }) => {
+    let offered: string | null = null;
     const socket = io(baseUrl, {
       // Long polling would tie a client to one server process.
       transports: ['websocket'],
       forceNew: true,
-      auth: (send) => send({ token: credential() }),
+      auth: (send) => send({ token: (offered = credential()) }),
     });
     let isClosed = false;
     let refusedHandshakes = 0;
@@ -43,7 +44,9 @@ export function createSockets(baseUrl: string): OpenSocket {
     });
     socket.on('connect_error', async (error) => {
       if (!socket.active) refusedHandshakes += 1;
-      if (error.message === 'UNAUTHENTICATED') await onUnauthenticated();
+      // An HTTP call may have renewed the credential since it was offered.
+      if (error.message === 'UNAUTHENTICATED' && offered === credential())
+        await onUnauthenticated();
       reconnectIfGivenUp();
     });
     for (const [name, listener] of Object.entries(events)) socket.on(name, listener as () => void);

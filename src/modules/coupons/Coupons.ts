@@ -24,9 +24,15 @@ export class Coupons {
     this.offers = new PagedList((cursor) =>
       call(catalogRoutes.couponOffers, { query: { cursor, limit, brief: 'true' } }),
     );
-    this.held = new PagedList((cursor) =>
-      call(catalogRoutes.heldCoupons, { query: { cursor, limit } }),
-    );
+    this.held = new PagedList(async (cursor) => {
+      const reply = await call(catalogRoutes.heldCoupons, { query: { cursor, limit } });
+      // Those that are used up go last; the rest keep the order in which they will be spent.
+      if (reply.kind === 'ok')
+        reply.answer.items.sort(
+          (a, b) => Math.sign(b.remainingValue) - Math.sign(a.remainingValue),
+        );
+      return reply;
+    });
   }
 
   get heldValue(): number {

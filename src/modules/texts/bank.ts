@@ -25,6 +25,7 @@ export const bank = bilingual({
     submit: 'Link this account',
     pending: {
       title: 'Waiting for your bank',
+      atBank: "Confirm on your bank's own page that the account is yours, then come back here.",
       body: 'Your bank is checking that the account is yours. This screen moves on by itself.',
     },
     openBank: 'Continue at your bank',
@@ -62,6 +63,7 @@ export const bank = bilingual({
     submit: 'この口座を登録する',
     pending: {
       title: '銀行の確認を待っています',
+      atBank: '銀行のページでご本人の確認を済ませてから、この画面にお戻りください。',
       body: 'ご本人の口座かどうか、銀行が確認しています。終わると自動で次へ進みます。',
     },
     openBank: '銀行のページで手続きする',

@@ -50,7 +50,7 @@ export const coupons = bilingual({
     },
   },
   ja: {
-    title: '商品券',
+    title: 'クーポン',
     tabs: { offers: '購入する', held: '持っている券' },
     statuses: {
       upcoming: '販売前',
@@ -67,15 +67,15 @@ export const coupons = bilingual({
     remaining: (faceValue) => `残り（${yen(faceValue)} のうち）`,
     usedUp: '使用済み',
     noOffers: {
-      title: '販売中の商品券はありません',
-      body: '新しい商品券が出ると、ここに表示されます。',
+      title: '販売中のクーポンはありません',
+      body: '新しいクーポンが出ると、ここに表示されます。',
     },
     noneHeld: {
-      title: '商品券をお持ちではありません',
+      title: 'クーポンをお持ちではありません',
       body: '「購入する」から買うと、お支払いのときに先に使われます。',
     },
     detail: {
-      title: '商品券の購入',
+      title: 'クーポンの購入',
       lastDay: '利用期限',
       limit: 'お一人の上限',
       limitValue: (limit, left) => `${limit}口（あと${left}口）`,
@@ -89,8 +89,8 @@ export const coupons = bilingual({
     },
     review: {
       title: 'ご購入の確認',
-      youGet: '受け取る商品券',
-      final: (date) => `商品券は払い戻しできません。${date}を過ぎると、残りは無効になります。`,
+      youGet: '受け取るクーポン',
+      final: (date) => `クーポンは払い戻しできません。${date}を過ぎると、残りは無効になります。`,
       confirm: (amount) => `${yen(amount)} で購入する`,
     },
   },

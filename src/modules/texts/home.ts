@@ -28,8 +28,8 @@ export const home = bilingual({
     unresolved: {
       title: 'Checking your last action',
       body: 'Until its result is known, no other money can be moved.',
-      action: 'See progress',
     },
+    seeProgress: 'See progress',
     recent: 'Recent activity',
     seeAll: 'See all',
   },
@@ -37,14 +37,14 @@ export const home = bilingual({
     balance: '残高',
     asOf: (time) => `${time} 時点の残高です`,
     pending: (amount) => `${yen(amount)} を銀行で処理中です`,
-    coupons: (amount) => `ほかに商品券 ${yen(amount)}`,
+    coupons: (amount) => `ほかにクーポン ${yen(amount)}`,
     pay: '支払う',
     tiles: {
       charge: 'チャージ',
       send: '送る',
       receive: '受け取る',
       return: '口座に戻す',
-      coupons: '商品券',
+      coupons: 'クーポン',
       stores: '使えるお店',
     },
     waitingFor: {
@@ -59,8 +59,8 @@ export const home = bilingual({
     unresolved: {
       title: '直前のお手続きを確認しています',
       body: '結果がわかるまで、ほかのお金の操作はできません。',
-      action: '状況を見る',
     },
+    seeProgress: '状況を見る',
     recent: '最近のお取引',
     seeAll: 'すべて見る',
   },

@@ -63,7 +63,7 @@ export const money = bilingual({
     tooLarge: '金額が大きすぎます。',
     balance: (amount) => `残高 ${yen(amount)}`,
     yourBalance: '現在の残高',
-    fromCoupons: '商品券から',
+    fromCoupons: 'クーポンから',
     fromBalance: '残高から',
     charge: {
       title: 'チャージ',

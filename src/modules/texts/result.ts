@@ -51,8 +51,8 @@ export const result = bilingual({
       transfer_out: '送りました',
       transfer_in: 'お金を受け取りました',
       return: '口座に戻しました',
-      coupon_purchase: '商品券を購入しました',
-      coupon_use: '商品券を使いました',
+      coupon_purchase: 'クーポンを購入しました',
+      coupon_use: 'クーポンを使いました',
       correction_in: '残高を訂正しました',
       correction_out: '残高を訂正しました',
     },
@@ -65,6 +65,6 @@ export const result = bilingual({
       body: 'お金は残高に戻っています。口座を確かめて、もう一度お試しください。',
     },
     refunded: { title: 'お支払いが返金されました', body: 'お店がこのお支払いを取り消しました。' },
-    seeCoupons: '商品券を見る',
+    seeCoupons: 'クーポンを見る',
   },
 });

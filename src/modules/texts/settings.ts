@@ -104,7 +104,7 @@ export const settings = bilingual({
     delete: {
       title: '退会する',
       body: '退会は取り消せません。履歴は見られなくなり、会員番号も使えなくなります。',
-      forfeit: (amount) => `商品券 ${yen(amount)} 分の失効に同意します`,
+      forfeit: (amount) => `クーポン ${yen(amount)} 分の失効に同意します`,
       confirm: '退会を確定する',
     },
   },

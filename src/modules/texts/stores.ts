@@ -4,6 +4,7 @@ export const stores = bilingual({
   en: {
     title: 'Stores',
     search: 'Search by name',
+    searchExample: 'Name or reading',
     category: 'Category',
     area: 'Area',
     anyCategory: 'All categories',
@@ -17,11 +18,12 @@ export const stores = bilingual({
   ja: {
     title: '使えるお店',
     search: 'お店の名前で探す',
+    searchExample: '名前の一部や、よみがな',
     category: '業種',
     area: '地域',
     anyCategory: 'すべての業種',
     anyArea: 'すべての地域',
-    takesMyCoupons: '手持ちの商品券が使える',
+    takesMyCoupons: '手持ちのクーポンが使える',
     acceptance: { own: '専用ステッカー', network: '共通QRマーク' },
     noMatch: {
       title: 'お店が見つかりません',

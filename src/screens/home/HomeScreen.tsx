@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type RefObject } from 'react';
+import { RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -25,13 +26,14 @@ export const HomeScreen = observer(function HomeScreen() {
   const stack = useStack();
   const { open } = useNextStep();
   const pull = usePull(member, history.recent, coupons.held);
+  const ref = useScrollToNewBalance(member.me.wallet.balanceTotal);
   useFresh(history.recent);
   useFresh(coupons.held);
   return (
     <Screen
       title={useAppName()}
       accessory={<SettingsButton />}
-      scrollProps={{ testID: 'home', refreshControl: <RefreshControl {...pull} /> }}
+      scrollProps={{ ref, testID: 'home', refreshControl: <RefreshControl {...pull} /> }}
       footer={<Button large icon="qrcode-scan" label={home.pay} onPress={() => open('Pay')} />}
     >
       <BalancePanel />
@@ -49,20 +51,31 @@ export const HomeScreen = observer(function HomeScreen() {
   );
 });
 
+/** After money has moved, Home is found at its top, where the balance is. */
+function useScrollToNewBalance(balance: number): RefObject<ScrollView | null> {
+  const scroller = useRef<ScrollView>(null);
+  const seen = useRef(balance);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused || seen.current === balance) return;
+    seen.current = balance;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [balance, isFocused]);
+  return scroller;
+}
+
 const Notices = observer(function Notices() {
   const { home, settings } = useTexts();
   const { attempt, member } = useMemberModules();
   const { nextStep } = useNextStep();
   const stack = useStack();
-  const { title, body, action } = home.unresolved;
   return (
     <>
       {attempt.current.state === 'checking' && (
         <Notice
           icon="timer-sand"
-          title={title}
-          body={body}
-          action={{ label: action, onPress: () => stack.navigate('Result') }}
+          {...home.unresolved}
+          action={{ label: home.seeProgress, onPress: () => stack.navigate('Result') }}
         />
       )}
       {nextStep && <Notice {...nextStep} />}
@@ -77,7 +90,7 @@ const Notices = observer(function Notices() {
   );
 });
 
-const Recent = observer(function Recent(): ReactElement {
+const Recent = observer(function Recent() {
   const { home, history: texts } = useTexts();
   const { recent } = useMemberModules().history;
   const stack = useStack();

@@ -14,7 +14,8 @@ interface NextStep extends Message {
 /** What stands between the member and their money, if anything. Use it in an observer. */
 export function useNextStep(): { nextStep: NextStep | null; open: (screen: MoneyScreen) => void } {
   const { general, home, problems, refusals } = useTexts();
-  const { obstacle } = useMemberModules().member;
+  const { member } = useMemberModules();
+  const { obstacle } = member;
   const support = useAppModules().region.config.value?.support;
   const stack = useStack();
 
@@ -29,7 +30,11 @@ export function useNextStep(): { nextStep: NextStep | null; open: (screen: Money
       action,
     };
   } else if (obstacle !== null) {
-    const action = { label: home.continueSetup, onPress: () => stack.navigate('Setup') };
+    const isReviewing = member.me.identity.kycStatus === 'pending';
+    const action = {
+      label: isReviewing ? home.seeProgress : home.continueSetup,
+      onPress: () => stack.navigate('Setup'),
+    };
     nextStep = { tone: 'brand', ...refusals.NOT_ACTIVE[obstacle]({}), action };
   }
 

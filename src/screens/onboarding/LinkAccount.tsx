@@ -69,7 +69,12 @@ export const LinkAccount = observer(function LinkAccount() {
         footer={<PendingActions link={link} onGiveUp={() => setGivenUpId(link.id)} />}
       >
         {step}
-        <Status announced icon="spinner" {...bank.pending} />
+        <Status
+          announced
+          icon="spinner"
+          title={bank.pending.title}
+          body={link.authUrl === null ? bank.pending.body : bank.pending.atBank}
+        />
       </Page>
     );
   }

@@ -38,7 +38,7 @@ function Consent({ version, children, onAccepted }: Props & { version?: string }
     <>
       {!hasReachedEnd && (
         <Text variant="caption" color="quiet" maxScale={1.3}>
-          ↓ {onboarding.terms.scroll}
+          {onboarding.terms.scroll}
         </Text>
       )}
       <Checkbox label={onboarding.terms.agree} checked={agrees} onChange={setAgrees} />

@@ -37,7 +37,7 @@ export const WelcomeScreen = observer(function WelcomeScreen() {
       )}
       <WavePanel style={styles.hero}>
         <Icon name="qrcode-scan" size={44} color="onPanel" />
-        <Text role="heading" variant="display" color="onPanel">
+        <Text role="heading" variant="display" maxScale={1.1} color="onPanel">
           {appName}
         </Text>
         <Text color="onPanel">{onboarding.welcome.tagline}</Text>

@@ -6,6 +6,8 @@ import { AmountInput } from '../../components/AmountInput';
 import { hideFlash } from '../../components/Flash';
 import { Keypad } from '../../components/Keypad';
 import { Spacer } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../components/theme';
 import { useTexts } from '../../modules/texts';
 import { applyKey } from '../../utils/yen';
 
@@ -36,13 +38,23 @@ export function useAmount(ceiling?: { yen: number; error: string }): TypedAmount
 interface Props {
   amount: TypedAmount;
   hint: string;
-  /** Goes between the amount and the keypad. */
+  /** Other things to choose or type. */
   children?: ReactNode;
 }
 
-/** The one amount input, with its keypad at the bottom of the screen. */
+/** The one amount input. Its keypad is at the bottom, or right under it where both would not fit. */
 export function AmountEntry({ amount, hint, children }: Props): ReactElement {
   const { money } = useTexts();
+  const { isShort } = useTheme();
+  const keypad = (
+    <Keypad
+      deleteLabel={money.deleteDigit}
+      onKey={(key) => {
+        Keyboard.dismiss();
+        amount.type(applyKey(amount.typed, key));
+      }}
+    />
+  );
   return (
     <>
       <AmountInput
@@ -50,18 +62,14 @@ export function AmountEntry({ amount, hint, children }: Props): ReactElement {
         value={amount.typed}
         onChange={amount.type}
         onBlur={() => amount.yen !== null && amount.type(String(amount.yen))}
-        hint={hint}
+        hint={isShort ? undefined : hint}
         error={amount.error}
       />
+      {isShort && keypad}
+      {isShort && <Text color="quiet">{hint}</Text>}
       {children}
       <Spacer />
-      <Keypad
-        deleteLabel={money.deleteDigit}
-        onKey={(key) => {
-          Keyboard.dismiss();
-          amount.type(applyKey(amount.typed, key));
-        }}
-      />
+      {!isShort && keypad}
     </>
   );
 }

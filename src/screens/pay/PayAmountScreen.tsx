@@ -126,7 +126,12 @@ function ShareChoice({ share, max, onChange }: ShareProps): ReactElement {
         onChange={(uses) => onChange({ kind: uses ? 'all' : 'none' })}
       />
       {share.kind === 'all' && (
-        <Button variant="secondary" label={review.changeShare} onPress={() => type(String(max))} />
+        <Button
+          variant="plain"
+          icon="pencil-outline"
+          label={review.changeShare}
+          onPress={() => type(String(max))}
+        />
       )}
       {share.kind === 'typed' && (
         <DigitsField

@@ -61,8 +61,7 @@ const Code = observer(function Code() {
 
   if (!connection.isOnline) return <Status icon="wifi-off" tone="quiet" {...present.offline} />;
   if (attempt.current.state === 'checking') {
-    const { title, body } = texts.home.unresolved;
-    return <Status icon="spinner" title={title} body={body} />;
+    return <Status icon="spinner" {...texts.home.unresolved} />;
   }
   if (problem) {
     const { title, body } = explain(problem, texts);

@@ -4,6 +4,7 @@ import type { Transaction } from '#contract/entities';
 import type { RecordedRefusal } from '#contract/errors';
 import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
+import { Fact } from '../../components/Row';
 import { Screen, Spacer } from '../../components/Screen';
 import { Status } from '../../components/Status';
 import { TapGuard } from '../../components/TapGuard';
@@ -11,6 +12,7 @@ import { Text } from '../../components/Text';
 import { describeOutcome } from '../../modules/history';
 import { explain, useTexts } from '../../modules/texts';
 import { useMemberModules } from '../../modules/wiring';
+import { formatYen } from '../../utils/yen';
 import { TransactionFacts } from '../history/TransactionFacts';
 import { remedyScreens } from '../parts/useReport';
 import { useStack, type Routes } from '../routes';
@@ -19,7 +21,7 @@ import { PaymentComplete } from './PaymentComplete';
 /** Shows the attempt's outcome, or the wait for it. The navigator opens and closes it. */
 export const ResultScreen = observer(function ResultScreen() {
   const { general, result } = useTexts();
-  const { attempt } = useMemberModules();
+  const { attempt, member } = useMemberModules();
   const stack = useStack();
   const { current } = attempt;
   useEffect(() => stack.addListener('beforeRemove', () => attempt.dismiss()), [stack, attempt]);
@@ -48,7 +50,7 @@ export const ResultScreen = observer(function ResultScreen() {
     case 'refused':
       return <Refused transaction={current.transaction} refusal={current.refusal} />;
     case 'answered':
-      return <Answered transaction={current.transaction} />;
+      return <Answered transaction={current.transaction} balance={member.me.wallet.balanceTotal} />;
     default:
       return null;
   }
@@ -62,8 +64,13 @@ function Outcome({ actions, children }: { actions: ReactNode; children: ReactNod
 function useLeaveFor(): <Name extends keyof Routes>(name: Name, params?: Routes[Name]) => void {
   const stack = useStack();
   return (name, params) => {
-    stack.popToTop();
-    stack.dispatch({ type: 'NAVIGATE', payload: { name, params } });
+    const [home] = stack.getState().routes;
+    stack.reset({
+      routes: [
+        { name: 'Home', key: home?.key },
+        { name, params },
+      ],
+    });
   };
 }
 
@@ -73,7 +80,13 @@ const looks = {
   undone: { icon: 'arrow-u-left-top', tone: 'danger' },
 } as const;
 
-function Answered({ transaction }: { transaction: Transaction }): ReactElement {
+function Answered({
+  transaction,
+  balance,
+}: {
+  transaction: Transaction;
+  balance: number;
+}): ReactElement {
   const texts = useTexts();
   const stack = useStack();
   const leaveFor = useLeaveFor();
@@ -103,7 +116,14 @@ function Answered({ transaction }: { transaction: Transaction }): ReactElement {
           <Amount yen={transaction.amount} />
         </Status>
       )}
-      <TransactionFacts transaction={transaction} />
+      <TransactionFacts transaction={transaction}>
+        {/* A payment's screen is shown to the attendant, who has no business with the balance. */}
+        {transaction.type !== 'payment' && (
+          <Fact label={texts.money.yourBalance} bold>
+            {formatYen(balance)}
+          </Fact>
+        )}
+      </TransactionFacts>
     </Outcome>
   );
 }

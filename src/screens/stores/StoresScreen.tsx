@@ -31,6 +31,7 @@ export const StoresScreen = observer(function StoresScreen({ route }: RouteProps
       {offer && <Badge tone="coupon" icon="ticket-confirmation-outline" label={offer.offerTitle} />}
       <TextField
         label={stores.search}
+        placeholder={stores.searchExample}
         value={search.text}
         onChange={(text) => search.type(text)}
         autoComplete="off"

@@ -3,10 +3,7 @@ import { minutes, say, type RefusalWordings } from './wording';
 
 export const ja: RefusalWordings = {
   INSUFFICIENT_BALANCE: () =>
-    say(
-      '残高が足りません。先にチャージしてください',
-      '銀行口座からチャージして、もう一度お試しください。',
-    ),
+    say('残高が足りません', '銀行口座からチャージして、もう一度お試しください。'),
   STORE_INACTIVE: () =>
     say('このお店では現在アプリをご利用いただけません', 'ほかの方法でお支払いください。'),
   UNKNOWN_STORE: () =>
@@ -28,11 +25,11 @@ export const ja: RefusalWordings = {
   },
   NOT_ON_SALE: {
     upcoming: () => say('まだ販売前です', '販売が始まってからお試しください。'),
-    sold_out: () => say('この商品券は売り切れました', 'ほかの商品券をご覧ください。'),
-    ended: () => say('販売は終了しました', 'ほかの商品券をご覧ください。'),
+    sold_out: () => say('このクーポンは売り切れました', 'ほかのクーポンをご覧ください。'),
+    ended: () => say('販売は終了しました', 'ほかのクーポンをご覧ください。'),
     not_enough_stock: ({ remaining = 0 }) =>
       say(`残りは${remaining}口です`, '口数を減らしてお試しください。'),
-    otherwise: () => say('この商品券は販売していません', 'ほかの商品券をご覧ください。'),
+    otherwise: () => say('このクーポンは販売していません', 'ほかのクーポンをご覧ください。'),
   },
   TOKEN_EXPIRED: () =>
     say('支払いコードの有効期限が切れました', '新しいコードをお店に見せてください。'),
@@ -85,13 +82,16 @@ export const ja: RefusalWordings = {
       '通信が途切れたため取り消しました。もう一度お試しいただけます。',
     ),
   COUPON_UNAVAILABLE: ({ remaining = 0 }) =>
-    say('その金額の商品券は、このお店では使えません', `使える商品券は${yen(remaining)}までです。`),
+    say(
+      'その金額のクーポンは、このお店では使えません',
+      `使えるクーポンは${yen(remaining)}までです。`,
+    ),
   ALREADY_REFUNDED: () => say('このお支払いは返金済みです', '履歴でご確認いただけます。'),
   ACCOUNT_NOT_SETTLED: {
     balance: () => say('残高が残っています', '先に残高を銀行口座に戻してください。'),
     pending: () =>
       say('銀行で処理中のお取引があります', '処理が終わってから、もう一度お試しください。'),
-    coupons: () => say('商品券が残っています', '先に使い切るか、失効に同意してください。'),
+    coupons: () => say('クーポンが残っています', '先に使い切るか、失効に同意してください。'),
     otherwise: () =>
       say('残高か、処理中のお取引があります', 'ホームを確かめて、もう一度お試しください。'),
   },
