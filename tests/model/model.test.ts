@@ -140,28 +140,25 @@ test(
   async () => {
     const seen = new Set<string>();
 
-    await fc.assert(
-      fc.asyncProperty(stories(scenesPerRun), fc.context(), (story, steps) =>
-        play(story, (command, answer) => {
-          steps.log(`${JSON.stringify(command)} → ${JSON.stringify(answer)}`);
-          seen.add(`${command.op} ${answer.refusal ? 'refused' : 'succeeded'}`);
-        }),
-      ),
-      {
-        seed,
-        numRuns,
-        unbiased: true,
-        // A shrink would replay hundreds of stories. The steps up to the fault are shown instead.
-        endOnFailure: true,
-        reporter({ failed, counterexample, errorInstance }) {
-          if (!failed) return;
-          console.error(
-            `With MODEL_SEED=${seed}, these steps led to the fault:\n${counterexample?.[1]}`,
-          );
-          throw errorInstance;
-        },
-      },
+    async function playAndTell(story: Story) {
+      const steps: string[] = [];
+      await play(story, (command, answer) => {
+        steps.push(`${JSON.stringify(command)} → ${JSON.stringify(answer)}`);
+        seen.add(`${command.op} ${answer.refusal ? 'refused' : 'succeeded'}`);
+      }).catch((error) => {
+        console.error(
+          [`With MODEL_SEED=${seed}, these steps led to the fault:`, ...steps].join('\n'),
+        );
+        throw error;
+      });
+    }
+
+    // Shrinking would replay hundreds of stories on the server, so the steps are shown instead.
+    const { failed, errorInstance } = await fc.check(
+      fc.asyncProperty(stories(scenesPerRun), playAndTell),
+      { seed, numRuns, unbiased: true, endOnFailure: true },
     );
+    if (failed) throw errorInstance;
 
     const wanted = operations.split(' ').flatMap((op) => [`${op} succeeded`, `${op} refused`]);
     expect(

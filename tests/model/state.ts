@@ -6,7 +6,7 @@ export const maxBalanceYen = 100_000;
 export const maxDailyTransferYen = 50_000;
 export const tokenLifeMs = 60_000;
 
-export const hourMs = 3_600_000;
+const hourMs = 3_600_000;
 const dayMs = 24 * hourMs;
 export const japanDay = (ms: number) => Math.floor((ms + 9 * hourMs) / dayMs);
 export const japanTime = (day: number, hour = 0) => day * dayMs + (hour - 9) * hourMs;
