@@ -26,7 +26,7 @@ describe.each(phonePlatforms)('the %s release bundle', (platform) => {
     expect(bundle.bytecodeBytes).toBeLessThanOrEqual(4_500_000);
   });
 
-  test('talks to the server that it was built for, and to no other', () => {
+  test('talks to the server that it was built for', () => {
     expect(bundle.code.includes(bundledServerUrl)).toBe(true);
     expect(bundle.code.includes('process.env.QRPAY_')).toBe(false);
   });

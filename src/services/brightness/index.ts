@@ -1,2 +1,1 @@
 export { brightness } from './brightness';
-export type { Brightness } from './types';
