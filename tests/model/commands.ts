@@ -23,7 +23,7 @@ export type AccountChange = { member: number } & (
   { op: 'link'; account: number } | { op: 'unlink' } | { op: 'delete'; forfeitCoupons: boolean }
 );
 
-export type Happening =
+type Happening =
   | { op: 'freeze'; member: number; frozen: boolean }
   | { op: 'bank'; mode: BankMode }
   | { op: 'clock'; toMs: number };

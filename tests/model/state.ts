@@ -3,7 +3,7 @@ import type { Answer, BankMode, Request, Transaction } from './commands';
 
 export const maxChargeYen = 50_000;
 export const maxBalanceYen = 100_000;
-export const maxDailyTransferYen = 50_000;
+const maxDailyTransferYen = 50_000;
 export const tokenLifeMs = 60_000;
 
 const hourMs = 3_600_000;
@@ -14,7 +14,7 @@ export const japanTime = (day: number, hour = 0) => day * dayMs + (hour - 9) * h
 export const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
 
 /** One id of one caller. It has no request if it was abandoned first. */
-export interface Claim {
+interface Claim {
   request?: Request;
   answer: Answer;
 }
@@ -38,13 +38,13 @@ export interface Member extends Cash {
   deleted: boolean;
 }
 
-export interface Store {
+interface Store {
   claims: Map<string, Claim>;
   active: boolean;
   takings: number;
 }
 
-export interface Offer {
+interface Offer {
   price: number;
   faceValue: number;
   saleStartMs: number;
@@ -62,7 +62,7 @@ export interface Token {
   issuedAtMs: number;
 }
 
-export interface Payment {
+interface Payment {
   transaction: Transaction;
   member: number;
   store: number;

@@ -86,6 +86,8 @@ export async function startFaultProxy(dice: Dice, targets: () => string[]) {
       .finally(() => inFlight.delete(relayed));
     inFlight.add(relayed);
   });
+  // Replies carry the target's keep-alive time, so closing sooner would be an uncounted fault.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {

@@ -63,7 +63,7 @@ export async function runPhase(deployment: Deployment, plan: Plan, dice: Dice) {
   const lives = Array.from({ length: plan.clients }, (_, n) => live(dice.for(`client ${n}`)));
   await Promise.all([...lives, strike(), upsetBank()]);
   await Promise.all(Object.values(proxies).map((proxy) => proxy.calm()));
-  const figures = await verify(new Api(proxies.clients.url), town, journal);
+  const figures = await verify(new Api(servers.urls()[0]), town, journal);
 
   const outcomes = tallyOutcomes(journal.entries);
   const succeeded = [...outcomes.values()].filter(
