@@ -7,7 +7,9 @@ import { page, type Route } from './route';
 
 const label = field.text(100).trim().min(1);
 const count = z.int().min(1).max(limits.maxAmountYen);
-const moment = field.instant.refine((at) => at >= '1900', 'Must not be before 1900');
+const moment = field.instant
+  .refine((at) => at >= '1900' && at < '9000', 'Must be between the years 1900 and 9000')
+  .transform((at) => new Date(at).toISOString());
 
 export const bankMode = z.enum(['ok', 'hold', 'refuse']);
 export type BankMode = z.infer<typeof bankMode>;

@@ -47,7 +47,7 @@ const serverSettings = listenSettings.extend({
   METRICS_PORT: port.optional(),
   METRICS_HOST: text.default('127.0.0.1'),
   MAX_REQUESTS_IN_FLIGHT: positive.default(10_000),
-  ACCESS_TOKEN_SECONDS: positive.default(3600),
+  ACCESS_TOKEN_SECONDS: positive.max(86_400).default(3600),
   PAY_TOKEN_PREFIX: text.regex(/^\d{8}$/, 'must be 8 digits').default('99000001'),
   REGION_NAME: text,
   REGION_NAME_EN: text.optional(),

@@ -1,10 +1,21 @@
--- In one order, so that batches cannot deadlock. Once a sale is sold out, nobody queues for it.
-create or replace function lock_offers_on_sale(p_offer_ids uuid[], p_now timestamptz) returns void
-language plpgsql as $$
+-- Locks the batch's offers, and gives those that it could not get soon, as when an operator is in
+-- the middle of editing one. Once a sale is sold out, nobody queues for it.
+create or replace function lock_offers_on_sale(p_requests money_request[], p_now timestamptz)
+returns uuid[] language plpgsql set lock_timeout = '100ms' as $$
+declare
+  v_offer_id uuid;
+  v_busy_offer_ids uuid[];
 begin
-  perform from coupon_offers offer
-  where id = any (p_offer_ids) and offer_status(offer, p_now) = 'on_sale'
-  order by id for no key update;
+  -- In one order, so that batches cannot deadlock.
+  for v_offer_id in select distinct (body ->> 'offerId')::uuid from unnest(p_requests) order by 1 loop
+    begin
+      perform from coupon_offers offer
+      where id = v_offer_id and offer_status(offer, p_now) = 'on_sale' for no key update;
+    exception when lock_not_available then
+      v_busy_offer_ids := v_busy_offer_ids || v_offer_id;
+    end;
+  end loop;
+  return v_busy_offer_ids;
 end $$;
 
 -- All or nothing. The wallet is locked, and so is the offer if it was on sale a moment ago.

@@ -14,7 +14,7 @@ begin
   with priced as materialized (
     select ordered.*, wallet, store.active,
            case when ordered.coupon_amount = 0 then 0 else (
-             select coalesce(sum(remaining_value), 0)::integer
+             select least(coalesce(sum(remaining_value), 0), limits.max_amount_yen())::integer
              from usable_coupons(ordered.member_id, ordered.store_id, v_today)
            ) end as available
     from unnest(p_orders) ordered

@@ -17,8 +17,6 @@ begin
     ), p_now);
   elsif p_kind = 'transfer' then
     return book_transfers(p_requests, p_now);
-  elsif p_kind = 'coupon_purchase' then
-    perform lock_offers_on_sale(array(select (body ->> 'offerId')::uuid from unnest(p_requests)), p_now);
   end if;
 
   return array(

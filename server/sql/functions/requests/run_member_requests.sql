@@ -17,6 +17,7 @@ declare
   v_recipient_ids uuid[];
   v_locked uuid[];
   v_now timestamptz;
+  v_busy_offer_ids uuid[];
   v_busy boolean[];
   v_turned_away jsonb[];
   v_admitted money_request[];
@@ -37,12 +38,16 @@ begin
 
   v_locked := try_lock_wallets(v_member_ids || array_remove(v_recipient_ids, null));
   v_now := begin_booking();
+  if p_kind = 'coupon_purchase' then
+    v_busy_offer_ids := lock_offers_on_sale(v_requests, v_now);
+  end if;
 
   with checked as materialized (
     select request,
            member.id is not null and (
              is_busy(request.caller_id, request.n, v_locked, v_member_ids, v_recipient_ids)
              or is_busy(request.other_member_id, request.n, v_locked, v_member_ids, v_recipient_ids)
+             or coalesce((request.body ->> 'offerId')::uuid = any (v_busy_offer_ids), false)
            ) as busy,
            case
              when member.sign_in_id is distinct from v_sign_in_ids[request.n]

@@ -7,9 +7,10 @@ create or replace function count_look_up(p_member_id uuid) returns jsonb languag
   select count_try('look-ups ' || p_member_id, limits.look_ups_per_member())
 $$;
 
+-- One more than is allowed, so that the last look-up's transfer still goes through.
 create or replace function spent_look_ups(p_member_id uuid) returns table (refusal jsonb)
 language sql stable as $$
-  select * from spent_allowance('look-ups ' || p_member_id::text, limits.look_ups_per_member())
+  select * from spent_allowance('look-ups ' || p_member_id::text, limits.look_ups_per_member() + 1)
 $$;
 
 -- Null for nobody, rather than an exception, which would undo the count.

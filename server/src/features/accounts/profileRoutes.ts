@@ -70,7 +70,8 @@ export function addProfileRoutes(router: Router, context: Context): void {
   });
 
   router.on(accountRoutes.deleteAccount, async ({ caller: { memberId }, body }) => {
-    await checkPin(context, memberId, body.pin);
+    // Someone who stopped before setting a PIN can leave without one.
+    if ((await me(memberId)).user.hasPin) await checkPin(context, memberId, body.pin);
     await db.call('delete_member', memberId, body.forfeitCoupons);
   });
 }
