@@ -152,15 +152,18 @@ const limits: Limit[] = [
   },
 ];
 
-test.each(limits)('$name passes one below and at its limit, and not one above', async (limit) => {
-  const [below, at, above] = await sandbox.members(3, limit.balance);
-  expect(await verdict(limit.act(below, limit.most - 1))).toBe('ok');
-  expect(await verdict(limit.act(at, limit.most))).toBe('ok');
-  expect(await bodyOf(limit.act(above, limit.most + 1))).toEqual({
-    ...limit.refusal,
-    message: expect.any(String),
-  });
-});
+test.each(limits.map((limit) => [limit.name, limit] as const))(
+  '%s passes one below and at its limit, and not one above',
+  async (_, limit) => {
+    const [below, at, above] = await sandbox.members(3, limit.balance);
+    expect(await verdict(limit.act(below, limit.most - 1))).toBe('ok');
+    expect(await verdict(limit.act(at, limit.most))).toBe('ok');
+    expect(await bodyOf(limit.act(above, limit.most + 1))).toEqual({
+      ...limit.refusal,
+      message: expect.any(String),
+    });
+  },
+);
 
 test('¥1 is the least that can be charged, paid, sent or returned', async () => {
   const [member, friend] = await sandbox.members(2, 10);
