@@ -1,7 +1,8 @@
 import lodash from 'lodash';
 import { expect, test } from 'vitest';
 import { balanceOf, buy, couponsOf, offerAsSeenBy } from './support/actions';
-import { inLanes, tally, times } from './support/replies';
+import { whileUncommitted } from './support/console';
+import { inLanes, tally, times, verdict } from './support/replies';
 import { serveTwice } from './support/servers';
 
 const { sandbox, via } = await serveTwice();
@@ -39,6 +40,25 @@ test('buyers of several offers at once do not deadlock', async () => {
     times(4, (step) => buy(via(turn + step, buyer), offers[(turn + step) % 4])),
   );
   expect(await tally(purchases)).toEqual({ ok: 120, 'NOT_ON_SALE:sold_out': 80 });
+});
+
+test('an offer that a console holds keeps only its own buyers waiting', async () => {
+  const [held, free] = [await sandbox.offer(), await sandbox.offer()];
+  const [bystander, ...buyers] = await sandbox.members(21, 5_000);
+  const edit = {
+    text: 'update coupon_offers set stock_total = 15 where id = $1',
+    values: [held.id],
+    end: 'commit' as const,
+  };
+
+  const waiting = await whileUncommitted(sandbox, edit, async () => {
+    const purchases = buyers.map((buyer, turn) => buy(via(turn, buyer), held));
+    for (let turn = 0; turn < 4; turn++) {
+      expect(await verdict(buy(via(turn, bystander), free))).toBe('ok');
+    }
+    return purchases;
+  });
+  expect(await tally(waiting)).toEqual({ ok: 15, 'NOT_ON_SALE:sold_out': 5 });
 });
 
 test('5,000 members racing for 1,000 units buy exactly 1,000, and the rest pay nothing', async () => {

@@ -1,0 +1,103 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { timings } from '#contract/limits';
+import { Overloaded } from '../../refusal';
+import { Batcher } from './batcher';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const batchMs = 10;
+
+/** A batcher whose batches take 10 ms. An item's key is what comes before its dot. */
+function batcherThat(decide: (items: string[]) => boolean[] = (items) => items.map(() => false)) {
+  const batches: string[][] = [];
+  const answers = new Map<string, unknown>();
+  const batcher = new Batcher(async (items: string[]) => {
+    batches.push(items);
+    await new Promise((resolve) => setTimeout(resolve, batchMs));
+    return decide(items).map((busy, index) => ({ busy, answer: `${items[index]} done` }));
+  });
+
+  function submit(...items: string[]) {
+    for (const item of items) {
+      batcher.submit(item.split('.')[0], item).then(
+        ({ answer }) => answers.set(item, answer),
+        (error) => answers.set(item, error),
+      );
+    }
+  }
+  return { batches, submit, answers: () => Object.fromEntries(answers) };
+}
+
+const failingOn = (bad: string, error: Error) => (items: string[]) => {
+  if (items.includes(bad)) throw error;
+  return items.map(() => false);
+};
+
+test('what comes together leaves together, with no delay, and each gets its own answer', async () => {
+  const { batches, submit, answers } = batcherThat();
+  submit('a', 'b', 'c');
+  await vi.advanceTimersByTimeAsync(batchMs);
+  expect(batches).toEqual([['a', 'b', 'c']]);
+  expect(answers()).toEqual({ a: 'a done', b: 'b done', c: 'c done' });
+});
+
+test('a rush goes in a few bounded batches at a time, in the order it came', async () => {
+  const { batches, submit, answers } = batcherThat();
+  const items = Array.from({ length: 2_000 }, (_, turn) => `member${turn}`);
+  submit(...items);
+  await vi.advanceTimersByTimeAsync(batchMs - 1);
+  expect(batches.length).toBeLessThanOrEqual(4);
+  expect(batches.flat().length).toBeLessThanOrEqual(512);
+
+  await vi.runAllTimersAsync();
+  expect(batches.flat()).toEqual(items);
+  expect(Object.keys(answers())).toEqual(items);
+});
+
+test('items with one key go one at a time, in order', async () => {
+  const { batches, submit } = batcherThat();
+  submit('a.1', 'a.2', 'b.1', 'a.3');
+  await vi.advanceTimersByTimeAsync(batchMs - 1);
+  expect(batches).toEqual([['a.1', 'b.1']]);
+  await vi.runAllTimersAsync();
+  expect(batches).toEqual([['a.1', 'b.1'], ['a.2'], ['a.3']]);
+});
+
+test('a busy item goes round again, keeps its place in its line, and holds up no other key', async () => {
+  let isLocked = true;
+  const { submit, answers } = batcherThat((items) =>
+    items.map((item) => isLocked && item === 'a.1'),
+  );
+  submit('a.1', 'a.2', 'b.1', 'b.2');
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(Object.keys(answers())).toEqual(['b.1', 'b.2']);
+
+  isLocked = false;
+  await vi.runAllTimersAsync();
+  expect(Object.keys(answers())).toEqual(['b.1', 'b.2', 'a.1', 'a.2']);
+});
+
+test('an item that stays busy is shed before its client gives up, and the next gets its turn', async () => {
+  const { submit, answers } = batcherThat((items) => items.map((item) => item === 'a.1'));
+  submit('a.1', 'a.2');
+  await vi.advanceTimersByTimeAsync(timings.answerTimeoutMs);
+  expect(answers()).toEqual({ 'a.1': expect.any(Overloaded), 'a.2': 'a.2 done' });
+});
+
+test("one item's fault is not another's", async () => {
+  const fault = new Error('integer out of range');
+  const { submit, answers } = batcherThat(failingOn('b.1', fault));
+  submit('a', 'b.1', 'c', 'b.2');
+  await vi.runAllTimersAsync();
+  expect(answers()).toEqual({ a: 'a done', 'b.1': fault, c: 'c done', 'b.2': 'b.2 done' });
+});
+
+test('a lost connection fails its batch at once, and the next batch runs', async () => {
+  const lost = new Error('Connection terminated unexpectedly');
+  const { batches, submit, answers } = batcherThat(failingOn('a.1', lost));
+  submit('a.1', 'b', 'a.2');
+  await vi.runAllTimersAsync();
+  expect(answers()).toEqual({ 'a.1': lost, b: lost, 'a.2': 'a.2 done' });
+  expect(batches).toHaveLength(2);
+});

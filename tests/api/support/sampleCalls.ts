@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '#contract/routes/account';
+import { merchantRoutes } from '#contract/routes/merchant';
+import type { Route } from '#contract/routes/route';
+import type { Call } from '../../support/api';
+import type { Sandbox } from '../../support/sandbox';
+import { pay, present } from './actions';
+import { bankAccountForm, challenge, identity, jpeg, newPhone, signUp } from './onboarding';
+import { booked } from './replies';
+
+const routeTables = import.meta.glob<Record<string, object>>(
+  ['../../../contract/routes/*.ts', '!**/*.test.ts'],
+  { eager: true },
+);
+
+export const nameOf = ({ method, path }: Route) => `${method} ${path}`;
+
+/** Found in the contract's folder, so that a new file of routes cannot be forgotten. */
+export const everyRoute = Object.values(routeTables)
+  .flatMap((exported) => Object.entries(exported))
+  .filter(([name]) => name.endsWith('Routes'))
+  .flatMap(([, routes]) => Object.values(routes) as Route[]);
+
+type Sample = (caller: { pin?: string }) => Call | Promise<Call>;
+
+/** For each route a call that is right, with every optional field. It is about `member` and `store`. */
+export async function sampleCalls(sandbox: Sandbox) {
+  const [member, friend] = await sandbox.members(2, 50_000);
+  const store = await sandbox.store();
+  const offer = await sandbox.offer({ price: 1, perUserLimit: 1_000, storeIds: [store.id] });
+  const { version } = await sandbox.api.ok(accountRoutes.terms);
+
+  const money = (body: object) => ({ body: { clientTxId: randomUUID(), ...body } });
+  const unusedId = () => ({ params: { clientTxId: randomUUID() }, body: {} });
+  const page = (query = {}) => ({ query: { cursor: randomUUID(), limit: 10, ...query } });
+  const nothing = () => ({});
+  const payment = () => booked(pay(member, store, 1));
+  const refreshToken = async () => ({
+    body: { refreshToken: (await sandbox.member()).refreshToken },
+  });
+
+  const samples: Record<string, Sample> = {
+    'GET /health': nothing,
+    'GET /config': nothing,
+    'GET /terms': nothing,
+    'POST /auth/otp': () => ({ body: { phone: newPhone(), email: undefined, language: 'en' } }),
+    'POST /auth/verify': async () => ({
+      body: { ...(await challenge(sandbox, newPhone())), pin: undefined },
+    }),
+    'POST /auth/refresh': refreshToken,
+    'POST /auth/sign-out': refreshToken,
+
+    'GET /me': nothing,
+    'POST /terms/accept': () => ({ body: { version } }),
+    'POST /pin': ({ pin }) => ({ body: { pin: pin ?? '204816', currentPin: pin } }),
+    'POST /identity': () => ({ body: identity, file: jpeg }),
+    'POST /bank-accounts': ({ pin }) => ({ body: { ...bankAccountForm(), pin } }),
+    'POST /bank-accounts/remove': ({ pin }) => ({ body: { pin } }),
+    'POST /me/delete': ({ pin }) => ({ body: { pin, forfeitCoupons: false } }),
+
+    'POST /codes/resolve': () => ({ body: { code: store.storeCode } }),
+    'GET /members/:memberNo': () => ({ params: { memberNo: friend.user.memberNo } }),
+    'POST /charge': () => money({ amount: 1 }),
+    'POST /returns': () => money({ amount: 1 }),
+    'POST /payments': () => money({ storeCode: store.storeCode, amount: 1, couponAmount: 0 }),
+    'POST /transfers': () => money({ memberNo: friend.user.memberNo, amount: 1, message: 'お礼' }),
+    'POST /coupon-purchases': () => money({ offerId: offer.id, quantity: 1 }),
+    'POST /pay-tokens': () => money({ useCoupons: true }),
+    'GET /transactions/:clientTxId': async () => ({ params: { clientTxId: (await payment()).id } }),
+    'POST /transactions/:clientTxId/abandon': unusedId,
+    'GET /transactions': () => page({ type: 'payment' }),
+
+    'GET /stores': () =>
+      page({ q: '店', category: '', area: '', offerId: offer.id, takesMyCoupons: true }),
+    'GET /stores/filters': nothing,
+    'GET /coupon-offers': () => page({ brief: true }),
+    'GET /coupons/held': () => page(),
+
+    'GET /merchant/store': nothing,
+    'POST /merchant/redemptions': async () =>
+      money({ token: (await present(member)).token, amount: 1 }),
+    'POST /merchant/refunds': async () => money({ transactionId: (await payment()).id }),
+    async 'GET /merchant/requests/:clientTxId'() {
+      const { params } = unusedId();
+      await store.api.ok(merchantRoutes.abandon, { params, body: {} });
+      return { params };
+    },
+    'POST /merchant/requests/:clientTxId/abandon': unusedId,
+    'GET /merchant/payments': () => page({ date: '2026-04-01' }),
+
+    'GET /sandbox/overview': nothing,
+    'GET /sandbox/inbox': () => ({ query: { to: newPhone() } }),
+    'POST /sandbox/members': () => ({ body: { count: 1, balance: 0 } }),
+    'POST /sandbox/stores': () => ({
+      body: {
+        ...{
+          name: '店',
+          kanaName: 'みせ',
+          category: '雑貨',
+          area: '本町',
+          address: '1-1',
+          note: '',
+        },
+        ...{ acceptance: 'own', active: true, storeCode: undefined, jpqrId: undefined },
+      },
+    }),
+    'POST /sandbox/store-keys': () => ({ body: { storeId: store.id } }),
+    'POST /sandbox/offers': () => ({
+      body: {
+        ...{ issuer: '市', title: '券', faceValue: 1_200, price: 1_000, storeIds: [store.id] },
+        ...{ saleStart: undefined, saleEnd: undefined, useEnd: undefined },
+        ...{ stockTotal: 10, stockSold: 0, perUserLimit: 1 },
+      },
+    }),
+    'POST /sandbox/kyc': async () => ({
+      body: {
+        userId: (await signUp(sandbox, 'kyc')).user.id,
+        decision: 'rejected',
+        reason: '不鮮明',
+      },
+    }),
+    'POST /sandbox/bank': () => ({ body: { mode: 'ok' } }),
+    'POST /sandbox/clock': () => ({ body: { advanceSeconds: 0 } }),
+    'GET /sandbox/audit': nothing,
+  };
+
+  return { member, store, samples };
+}
