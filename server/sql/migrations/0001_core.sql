@@ -125,7 +125,6 @@ create table stores (
   code_key text collate "C" not null constraint "a store code belongs to one store" unique,
   sort_key text collate "C" not null,
   search_text text collate "C" not null,
-  search_grams text[] collate "C" not null,
   constraint "a store name has 1 to 200 characters" check (length(trim(name)) between 1 and 200),
   constraint "acceptance is own or network" check (acceptance in ('own', 'network')),
   constraint "a store code has 1 to 64 letters, digits, _ or ." check (code_key ~ '^[A-Z0-9_.]{1,64}$'),
@@ -135,7 +134,15 @@ create index on stores (sort_key, id) where active;
 create index on stores (category, sort_key, id) where active;
 create index on stores (area, sort_key, id) where active;
 create index on stores (category, area, sort_key, id) where active;
-create index on stores using gin (search_grams) with (fastupdate = off) where active;
+
+-- The search index, kept by a trigger: the stores that have each piece of text, in list order.
+-- A GIN index would have to find every match, and sort them, to give the first page.
+create table store_grams (
+  store_id uuid,
+  gram text collate "C",
+  sort_key text collate "C",
+  primary key (gram, sort_key, store_id)
+);
 
 create table store_keys (
   id uuid primary key default gen_random_uuid(),

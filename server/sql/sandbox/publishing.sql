@@ -46,7 +46,7 @@ begin
       jsonb_build_object('offerId', v_offer.id, 'quantity', 1)
     );
   end loop;
-  return (select offer_json(offer, null, false, v_now) from coupon_offers offer where id = v_offer.id);
+  return offer_json(v_offer.id, null, false, v_now);
 end $$;
 
 -- Fills a new sandbox, once, however many processes start together.

@@ -46,7 +46,7 @@ begin
     );
   end if;
 
-  select units into v_limit_left from coupon_limit_left(v_offer, p_member_id);
+  select units into v_limit_left from coupon_limit_left(p_offer_id, v_offer.per_user_limit, p_member_id);
   select * into v_wallet from wallets where member_id = p_member_id;
   v_price := v_offer.price * p_quantity;
   if p_quantity > v_limit_left then

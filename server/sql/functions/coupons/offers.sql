@@ -9,34 +9,37 @@ language sql immutable as $$
 $$;
 
 -- The limit is the person's, over all the accounts that they have had.
-create or replace function coupon_limit_left(p_offer coupon_offers, p_member_id uuid)
+create or replace function coupon_limit_left(p_offer_id uuid, p_limit integer, p_member_id uuid)
 returns table (units integer) language sql stable as $$
-  select greatest(p_offer.per_user_limit - coalesce(sum(quantity), 0), 0)::integer
+  select greatest(p_limit - coalesce(sum(quantity), 0), 0)::integer
   from held_coupons
-  where offer_id = p_offer.id and person_id = (select person_id from members where id = p_member_id)
+  where offer_id = p_offer_id and person_id = (select person_id from members where id = p_member_id)
 $$;
 
-create or replace function offer_json(
-  p_offer coupon_offers, p_member_id uuid, p_is_brief boolean, p_now timestamptz
-) returns jsonb language plpgsql stable as $$
+-- By id, since passing the row would read its whole list of stores.
+create or replace function offer_json(p_offer_id uuid, p_member_id uuid, p_is_brief boolean, p_now timestamptz)
+returns jsonb language plpgsql stable as $$
 begin
-  return jsonb_build_object(
-    'id', p_offer.id,
-    'issuer', p_offer.issuer,
-    'title', p_offer.title,
-    'faceValue', p_offer.face_value,
-    'price', p_offer.price,
-    'saleStart', iso_instant(p_offer.sale_start),
-    'saleEnd', iso_instant(p_offer.sale_end),
-    'useEnd', p_offer.use_end,
-    'stockTotal', p_offer.stock_total,
-    'stockSold', p_offer.stock_sold,
-    'stockRemaining', p_offer.stock_total - p_offer.stock_sold,
-    'perUserLimit', p_offer.per_user_limit,
-    'limitRemaining', (select units from coupon_limit_left(p_offer, p_member_id)),
-    'storeCount', p_offer.store_count,
-    'status', offer_status(p_offer, p_now)
-  ) || case when p_is_brief then '{}' else jsonb_build_object('storeIds', p_offer.store_ids) end;
+  return (
+    select jsonb_build_object(
+      'id', id,
+      'issuer', issuer,
+      'title', title,
+      'faceValue', face_value,
+      'price', price,
+      'saleStart', iso_instant(sale_start),
+      'saleEnd', iso_instant(sale_end),
+      'useEnd', use_end,
+      'stockTotal', stock_total,
+      'stockSold', stock_sold,
+      'stockRemaining', stock_total - stock_sold,
+      'perUserLimit', per_user_limit,
+      'limitRemaining', (select units from coupon_limit_left(id, per_user_limit, p_member_id)),
+      'storeCount', store_count,
+      'status', offer_status(offer, p_now)
+    ) || case when p_is_brief then '{}' else jsonb_build_object('storeIds', store_ids) end
+    from coupon_offers offer where id = p_offer_id
+  );
 end $$;
 
 create or replace function offers_page(p_member_id uuid, p_is_brief boolean, p_cursor uuid, p_count integer)
@@ -45,8 +48,8 @@ declare
   v_now timestamptz := region_now();
 begin
   return json_build_object('serverTime', iso_instant(v_now), 'items', array(
-    select offer_json(offer, p_member_id, p_is_brief, v_now)
-    from coupon_offers offer
+    select offer_json(id, p_member_id, p_is_brief, v_now)
+    from coupon_offers
     where p_cursor is null
        or (sale_start, id) < (select sale_start, id from coupon_offers where id = p_cursor)
     order by sale_start desc, id desc limit p_count

@@ -2,9 +2,7 @@ create or replace function store_payments_on(p_store_id uuid, p_day date) return
 language sql stable as $$
   select * from transactions
   where type = 'payment' and store_id = p_store_id
-    -- Row comparisons, or the planner may walk the whole day's primary key instead.
-    and (store_id, id) >= (p_store_id, lowest_id_at(japan_day_start(p_day)))
-    and (store_id, id) < (p_store_id, lowest_id_at(japan_day_start(p_day + 1)))
+    and id >= lowest_id_at(japan_day_start(p_day)) and id < lowest_id_at(japan_day_start(p_day + 1))
 $$;
 
 -- One page of a store's day, newest first, with the whole day's totals.
@@ -20,7 +18,7 @@ begin
     'items', array(
       select (select outcome -> 'transaction' from booked_store_outcome(id, null))
       from store_payments_on(p_store_id, v_day)
-      where (store_id, id) < (p_store_id, coalesce(p_cursor, highest_id()))
+      where id < coalesce(p_cursor, highest_id())
       order by id desc limit p_count
     ),
     'totals', (

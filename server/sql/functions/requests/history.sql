@@ -12,10 +12,10 @@ begin
     from unnest(enum_range(null::transaction_type)) wanted (type),
     lateral (
       select id from transactions
-      where (member_id, type) = (p_member_id, wanted.type)
-        -- A row comparison, or the planner may walk the primary key instead.
-        and (member_id, type, id) < (p_member_id, wanted.type, coalesce(p_cursor, highest_id()))
-      order by id desc limit p_count
+      -- With a plain equality on the type, the primary key would give this order too, and might be walked.
+      where member_id = p_member_id and type between wanted.type and wanted.type
+        and id < coalesce(p_cursor, highest_id())
+      order by type desc, id desc limit p_count
     ) newest
     where coalesce(wanted.type = any (p_types), wanted.type <> 'coupon_use')
     order by newest.id desc limit p_count
