@@ -1,10 +1,10 @@
 import JsBarcode from 'jsbarcode';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { inFours } from '../utils/digits';
-import { codeColors, radius, space, useTheme } from './theme';
+import { codeColors, space, useTheme } from './theme';
 
 interface Props {
   value: string;
@@ -29,7 +29,7 @@ export const QrCode = memo(function QrCode({ value, label, width }: Props) {
 const quietModules = 10;
 const barHeight = 64;
 
-/** Code128, for a till whose reader cannot read QR codes. */
+/** Code128, for a till whose reader cannot read QR codes. Put it on CodePaper. */
 export const Barcode = memo(function Barcode({ value, label, width }: Props) {
   const encoded = { encodings: [] as { data: string }[] };
   JsBarcode(encoded, value, { format: 'CODE128' });
@@ -38,10 +38,17 @@ export const Barcode = memo(function Barcode({ value, label, width }: Props) {
     ({ 0: bar, index }) => `M${quietModules + index} 0h${bar.length}v1h-${bar.length}z`,
   );
   const span = modules.length + 2 * quietModules;
+  // Bars of whole pixels have sharp edges, which readers need more than they need width.
+  const modulePixels = (width * PixelRatio.get()) / span;
+  const sharpWidth = modulePixels < 2 ? width : (width * Math.floor(modulePixels)) / modulePixels;
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={width} height={barHeight} viewBox={`0 0 ${span} 1`} preserveAspectRatio="none">
-        <Rect width={span} height={1} fill={codeColors.paper} />
+      <Svg
+        width={sharpWidth}
+        height={barHeight}
+        viewBox={`0 0 ${span} 1`}
+        preserveAspectRatio="none"
+      >
         <Path d={bars.join('')} fill={codeColors.ink} />
       </Svg>
     </View>
@@ -59,7 +66,7 @@ export function CodeDigits({
   testID?: string;
 }): ReactElement {
   const text = inFours(digits);
-  const fontSize = Math.min(36, Math.floor(width / (text.length * 0.66)));
+  const fontSize = Math.min(36, Math.floor(width / (text.length * 0.68)));
   return (
     <Text testID={testID} allowFontScaling={false} style={[styles.digits, { fontSize }]}>
       {text}
@@ -67,7 +74,7 @@ export function CodeDigits({
   );
 }
 
-/** The white card that codes are shown on. */
+/** White from edge to edge of the screen, so that a reader meets nothing dark beside a code. */
 export function CodePaper({
   minHeight,
   children,
@@ -87,8 +94,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingTop: space.l,
     paddingBottom: space.xs,
-    borderWidth: 1,
-    borderRadius: radius.panel,
+    marginHorizontal: -space.l,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
     backgroundColor: codeColors.paper,
   },
 });

@@ -2,5 +2,5 @@ import { findBestLanguageTag } from 'react-native-localize';
 import type { Language } from '#contract/fields';
 
 export function phoneLanguage(): Language {
-  return findBestLanguageTag<Language>(['ja', 'en'])?.languageTag ?? 'en';
+  return findBestLanguageTag(['ja', 'en'])?.languageTag === 'ja' ? 'ja' : 'en';
 }

@@ -78,7 +78,7 @@ const Code = observer(function Code() {
     );
   }
 
-  const barWidth = Math.min(window.width, maxContentWidth) - 2 * space.l - space.s;
+  const barWidth = Math.min(window.width, maxContentWidth);
   const qrWidth = window.height < 700 ? 180 : 220;
   return (
     <>

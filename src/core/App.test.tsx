@@ -1,0 +1,150 @@
+import NetInfo from '@react-native-community/netinfo';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { accountRoutes } from '#contract/routes/account';
+import { moneyRoutes } from '#contract/routes/money';
+import {
+  button,
+  choose,
+  happen,
+  input,
+  launch,
+  socketSays,
+  tap,
+  type,
+  wait,
+} from '../../tests/jest/app';
+import { showToCamera } from '../../tests/jest/phone';
+import { aMember, anOutcome, aSignIn, aWallet, store } from '../../tests/jest/samples';
+import { drop, refuse, server } from '../../tests/jest/server';
+
+const balance = () => screen.getByTestId('balance');
+
+test('a newcomer registers, links a bank, charges and pays', async () => {
+  const at = (onboardingState, kycStatus, rest = {}) =>
+    aMember({
+      user: { onboardingState, hasPin: false },
+      identity: { kycStatus },
+      wallet: aWallet(0, 0),
+      ...rest,
+    });
+  server.on(accountRoutes.requestCode, () => ({ challengeId: 'challenge' }));
+  server.on(accountRoutes.verifyCode, () => aSignIn());
+  server.on(accountRoutes.me, () => at('profile', 'none'));
+  server.on(accountRoutes.setPin, () => at('profile', 'none'));
+  server.on(accountRoutes.submitIdentity, () => at('kyc', 'pending'));
+  const bankAccount = { id: 'account', institutionCode: '9901', accountNumberLast4: '4567' };
+  server.on(accountRoutes.linkBankAccount, () => at('active', 'approved', { bankAccount }));
+  server.on(moneyRoutes.charge, ({ body }) => ({
+    ...anOutcome(body.clientTxId, { type: 'charge', amount: body.amount }),
+    wallet: aWallet(body.amount),
+  }));
+  server.on(moneyRoutes.resolveCode, () => ({ kind: 'store', store, couponAvailable: 0 }));
+  server.on(moneyRoutes.pay, ({ body }) => anOutcome(body.clientTxId));
+
+  await launch({ isSignedIn: false });
+  fireEvent(screen.getByTestId('terms'), 'layout', { nativeEvent: { layout: { height: 600 } } });
+  fireEvent(screen.getByTestId('terms'), 'contentSizeChange', 390, 600);
+  await choose('checkbox', 'I agree');
+  await tap('Continue');
+  type('Mobile number', '０９０ー１２３４ー５６７８');
+  await tap('Send code');
+  type('One-time code', '123 456');
+  await tap('Continue');
+
+  type('Full name', '山田　花子');
+  type('Kana name', 'やまだ');
+  expect(input('Kana name').props).toMatchObject({ defaultValue: '' });
+  expect(input('Kana name').props.value).toBeUndefined();
+  fireEvent(input('Kana name'), 'blur');
+  expect(input('Kana name')).toHaveDisplayValue('ヤマダ');
+  type('Birth date', '19520409');
+  type('PIN', '482913');
+  type('PIN again', '482913');
+  await tap('Photograph your ID', 'Take photo', 'Submit');
+  expect(screen.getByText('Reviewing')).toBeOnTheScreen();
+
+  await socketSays('kyc.updated', at('bank', 'approved'));
+  await choose('radio', 'Komorebi Bank');
+  type('Branch code', '１２３');
+  type('Account number', '123-45678');
+  await tap('Link this account');
+  expect(screen.getByText('Enter 7 digits.')).toBeOnTheScreen();
+  type('Account number', '123-4567');
+  await tap('Link this account', 'Charge', '¥3,000', 'Confirm', 'Done');
+  expect(balance()).toHaveTextContent('¥3,000');
+
+  await tap('Pay');
+  await happen(() => showToCamera(store.storeCode));
+  await tap('1', '2', '00', 'Confirm payment', 'Pay ¥1,200');
+  expect(screen.getByTestId('paid-amount')).toHaveTextContent('¥1,200');
+  await tap('Done');
+  expect(balance()).toHaveTextContent('¥1,800');
+
+  const sent = (route) => server.got(route).map(({ body }) => body);
+  expect(sent(accountRoutes.requestCode)).toEqual([{ phone: '+819012345678', language: 'en' }]);
+  expect(sent(accountRoutes.linkBankAccount)).toMatchObject([
+    { branchCode: '123', accountNumber: '1234567' },
+  ]);
+  expect(sent(moneyRoutes.pay)).toMatchObject([{ storeCode: store.storeCode, amount: 1_200 }]);
+});
+
+test('pulling Home down reads the balance and the last transactions again', async () => {
+  await launch();
+  server.on(accountRoutes.me, () => aMember({ wallet: aWallet(1_800, 2) }));
+  server.on(moneyRoutes.history, () => ({ items: [anOutcome().transaction], nextCursor: null }));
+  await happen(() => screen.getByTestId('home').props.refreshControl.props.onRefresh());
+  expect(balance()).toHaveTextContent('¥1,800');
+  expect(screen.getByText(store.name)).toBeOnTheScreen();
+});
+
+test.each([
+  ['￥１，２００', 1_200],
+  [' 1200 ', 1_200],
+  ['1,200円', 1_200],
+])('the pasted amount "%s" is sent as %d', async (pasted, amount) => {
+  server.on(moneyRoutes.charge, () => refuse('RATE_LIMITED'));
+  await launch();
+  await tap('Charge');
+  type('Amount', pasted);
+  await tap('Confirm');
+  expect(server.got(moneyRoutes.charge)).toMatchObject([{ body: { amount } }]);
+});
+
+test('what is not an amount gets a clear error, and cannot be sent', async () => {
+  await launch();
+  await tap('Charge');
+  for (const pasted of ['千円', '1.5', '-500', '0', '1e3', '']) {
+    type('Amount', pasted);
+    expect(button('Confirm')).toBeDisabled();
+    expect(screen.queryAllByText('Enter an amount in digits, from ¥1.')).toHaveLength(
+      pasted ? 1 : 0,
+    );
+  }
+});
+
+describe('the offline banner', () => {
+  const banner = () => screen.queryByText(/You're offline/);
+  const networkSays = (state) =>
+    happen(() => jest.mocked(NetInfo.addEventListener).mock.lastCall![0](state));
+
+  test.each([false, null])(
+    'stays away when the phone says %s but our server answers',
+    async (says) => {
+      await launch();
+      await networkSays({ isConnected: says, isInternetReachable: says });
+      await tap('Charge', '¥1,000');
+      expect(banner()).toBeNull();
+      expect(button('Confirm')).toBeEnabled();
+    },
+  );
+
+  test('shows while our server is silent, whatever the phone says, and then goes by itself', async () => {
+    await launch();
+    server.on(accountRoutes.health, drop);
+    await networkSays({ isConnected: true, isInternetReachable: true });
+    expect(banner()).toBeOnTheScreen();
+    server.on(accountRoutes.health, () => ({ ok: true }));
+    await wait(2_000);
+    expect(banner()).toBeNull();
+  });
+});

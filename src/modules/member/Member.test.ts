@@ -1,0 +1,55 @@
+import { accountRoutes } from '#contract/routes/account';
+import { aMember, anOutcome, aWallet } from '../../../tests/jest/samples';
+import { server } from '../../../tests/jest/server';
+import { ServerClock } from '../../services/clock';
+import { createHttp } from '../../services/http';
+import { Preferences } from '../preferences';
+import { Member } from './Member';
+
+function newMember(id = 'member-1', preferences = new Preferences()) {
+  return new Member(
+    id,
+    createHttp('http://server', () => 'token'),
+    new ServerClock(),
+    preferences,
+  );
+}
+
+test('an older wallet never replaces a newer one', async () => {
+  const member = newMember();
+  member.take(aMember({ wallet: aWallet(500, 9) }));
+  member.takeOutcome(anOutcome());
+  await member.refresh();
+  expect(member.me.wallet.balanceTotal).toBe(500);
+});
+
+test('a reply that an event overtook is not believed', async () => {
+  const member = newMember();
+  await member.ask(async () => {
+    member.take(aMember());
+    return { kind: 'ok', answer: aMember({ user: { onboardingState: 'bank' } }) };
+  });
+  expect(member.obstacle).toBeNull();
+});
+
+test("the copy from the last launch is its own member's only", async () => {
+  await newMember().refresh();
+  const [same, other] = [newMember(), newMember('member-2')];
+  await Promise.all([same.restore(), other.restore()]);
+  expect([same.me.wallet.balanceTotal, other.known]).toEqual([3_000, null]);
+});
+
+test('only the very terms that were accepted on this phone are sent as accepted', async () => {
+  const preferences = new Preferences();
+  const member = newMember('member-1', preferences);
+  server.on(accountRoutes.me, () => aMember({ termsVersion: '2' }));
+  server.on(accountRoutes.acceptTerms, ({ body }) =>
+    aMember({ termsVersion: '2', user: { termsVersionAccepted: body.version } }),
+  );
+  await preferences.choose({ termsVersion: '1' });
+  await member.refresh();
+  expect([member.mustAcceptTerms, server.got(accountRoutes.acceptTerms)]).toEqual([true, []]);
+  await preferences.choose({ termsVersion: '2' });
+  await member.refresh();
+  expect(member.mustAcceptTerms).toBe(false);
+});

@@ -1,0 +1,113 @@
+import type { Me, Outcome, Store, Transaction, Wallet } from '#contract/entities';
+import type { RegionConfig, SignIn, Terms } from '#contract/routes/account';
+
+export const now = '2027-01-05T03:00:00.000Z';
+export const noItems = { items: [], nextCursor: null };
+export const terms: Terms = { version: '1', text: '規約', textEn: 'The terms' };
+const userId = 'member-1';
+
+export const config: RegionConfig = {
+  regionName: 'こもれび市',
+  regionNameEn: 'Komorebi',
+  mode: 'sandbox',
+  institutions: [{ code: '9901', name: 'こもれび銀行', nameEn: 'Komorebi Bank' }],
+  limits: {},
+  support: { phone: '0120-000-000', email: null },
+};
+
+export const store: Store = {
+  id: 'store-1',
+  name: 'やまもと青果',
+  kanaName: null,
+  category: '食料品',
+  area: '駅前',
+  address: null,
+  acceptance: 'own',
+  storeCode: '1234567897',
+  active: true,
+  note: null,
+};
+
+export const aWallet = (balance = 3_000, version = 1): Wallet => ({
+  userId,
+  balanceCharged: balance,
+  balanceReceived: 0,
+  balanceTotal: balance,
+  returnable: balance,
+  pendingAmount: 0,
+  headroom: 100_000 - balance,
+  version,
+  updatedAt: now,
+});
+
+export function aMember({ user = {}, identity = {}, ...rest }: any = {}): Me {
+  return {
+    user: {
+      id: userId,
+      memberNo: '12345678',
+      phone: '+819012345678',
+      email: null,
+      onboardingState: 'active',
+      termsVersionAccepted: terms.version,
+      hasPin: true,
+      mustChangePin: false,
+      frozen: false,
+      createdAt: now,
+      ...user,
+    },
+    identity: {
+      userId,
+      fullName: null,
+      kanaName: null,
+      birthDate: null,
+      kycStatus: 'approved',
+      rejectReason: null,
+      ...identity,
+    },
+    bankAccount: null,
+    pendingBankAccount: null,
+    wallet: aWallet(),
+    latestRedemption: null,
+    termsVersion: terms.version,
+    ...rest,
+  };
+}
+
+export const aSignIn = (serial = 1, user = {}): SignIn => ({
+  accessToken: `access-${serial}`,
+  refreshToken: `refresh-${serial}`,
+  user: aMember({ user }).user,
+});
+
+/** A completed payment of ¥1,200 out of ¥3,000, unless told otherwise. */
+export function anOutcome(clientTxId?: string, change: Partial<Transaction> = {}): Outcome {
+  return {
+    wallet: change.refusal ? aWallet() : aWallet(1_800, 2),
+    transaction: {
+      id: 'transaction-1',
+      clientTxId: clientTxId ?? null,
+      userId,
+      type: 'payment',
+      amount: 1_200,
+      couponAmount: 0,
+      status: 'completed',
+      failureCode: null,
+      refusal: null,
+      receiptNo: '00000001',
+      storeId: store.id,
+      storeName: store.name,
+      counterpartyId: null,
+      counterpartyName: null,
+      couponId: null,
+      couponTitle: null,
+      paymentId: null,
+      message: null,
+      createdAt: now,
+      reversedAt: null,
+      ...change,
+    },
+  };
+}
+
+export const abandoned = (clientTxId?: string): Outcome =>
+  anOutcome(clientTxId, { type: null, status: 'failed', refusal: { code: 'ABANDONED' } });
