@@ -51,7 +51,7 @@ export const phone = z
       .replace(/[().]/g, '')
       .replace(/^(\+810?|0)/, '+81'),
   )
-  .regex(/^\+81[6-9]0\d{8}$/, 'Must be a Japanese mobile number');
+  .regex(/^\+81(?!800)[6-9]0\d{8}$/, 'Must be a Japanese mobile number');
 
 export const email = z
   .string()

@@ -2,8 +2,8 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { storeKeyPrefix } from '#contract/fields';
 import { merchantRoutes } from '#contract/routes/merchant';
 import { createHttp, isRefusal } from '../../src/services/http';
-import { openKeychain } from '../../src/services/keychain';
 import { Counter } from './Counter';
+import { savedKey } from './savedKey';
 
 export type KeyProblem = 'malformed' | 'unknown' | 'revoked' | 'cannot_save';
 
@@ -11,9 +11,10 @@ type Connection =
   | { state: 'connecting' }
   | { state: 'needs_key'; problem?: KeyProblem }
   | { state: 'unreachable'; key: string }
+  /** A link brought another key. Whoever made the link would get this till's takings. */
+  | { state: 'offered'; key: string }
   | { state: 'open'; counter: Counter };
 
-const savedKey = openKeychain('till');
 const keyPattern = new RegExp(`^${storeKeyPrefix}[\\w-]+$`);
 
 /** Which store this browser is the till of. */
@@ -25,8 +26,10 @@ export class Till {
   }
 
   async start(keyInAddress: string | null): Promise<void> {
-    const key = keyInAddress ?? (await savedKey.read().catch(() => null));
+    const saved = await savedKey.read().catch(() => null);
+    const key = keyInAddress ?? saved;
     if (key === null) this.become({ state: 'needs_key' });
+    else if (saved !== null && key !== saved) this.become({ state: 'offered', key });
     else await this.connect(key);
   }
 

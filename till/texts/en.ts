@@ -35,6 +35,12 @@ export const en = {
     intro: "Paste the store key that the wallet's operator gave you. You only do this once.",
     label: 'Store key',
     connect: 'Connect',
+    offered: {
+      title: 'This link has another store key',
+      body: "Payments go to the store that the key belongs to. Use it only if the wallet's operator sent it to you.",
+    },
+    keep: 'Keep the current key',
+    replace: "Use the link's key",
     problems: {
       malformed: 'This is not a store key. A key starts with qrs_.',
       unknown: 'This key is wrong or was revoked. Check that you copied all of it.',

@@ -46,6 +46,17 @@ const SetUp = observer(function SetUp({ till }: { till: Till }) {
               action={{ label: tryAgain, onPress: () => void till.connect(connection.key) }}
             />
           )}
+          {connection.state === 'offered' && (
+            <>
+              <Status announced icon="alert-circle-outline" tone="danger" {...words.offered} />
+              <Button label={words.keep} onPress={() => void till.start(null)} />
+              <Button
+                variant="plain"
+                label={words.replace}
+                onPress={() => void till.connect(connection.key)}
+              />
+            </>
+          )}
           {connection.state === 'needs_key' && (
             <>
               <Status icon="cash-register" title={words.title} body={words.intro} />

@@ -5,7 +5,7 @@ import { wellFormedStoreKey, type KeyHolder } from '../security/callers';
 import type { SignedIn } from '../security/tokens';
 import type { Gate } from './gate';
 import { parseInput } from './input';
-import { readUpload } from './upload';
+import { Uploads } from './upload';
 
 interface VerifiedCaller {
   public: undefined;
@@ -31,6 +31,8 @@ const bearerOf = (request: FastifyRequest): string =>
 
 /** Serves the contract's routes: checks the caller, then the input, then runs the handler. */
 export class Router {
+  private readonly uploads = new Uploads();
+
   constructor(
     private readonly app: FastifyInstance,
     private readonly context: Context,
@@ -79,7 +81,8 @@ export class Router {
           query: route.query && parseInput(route.query, request.query),
           body: route.body && parseInput(route.body, body),
         } as never);
-      return route.file ? readUpload(request, route.file, answer) : answer(request.body);
+      if (!route.file) return answer(request.body);
+      return this.uploads.read(request, (caller as SignedIn).memberId, route.file, answer);
     };
 
     this.app.route({

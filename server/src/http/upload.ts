@@ -3,8 +3,14 @@ import { limits } from '#contract/limits';
 import { invalidField, Refused } from '../refusal';
 import { Gate } from './gate';
 
-const uploads = new Gate(limits.maxParallelUploads);
+interface Form {
+  fields: Map<string, unknown>;
+  file?: Buffer;
+}
+
 const formLimits = { fileSize: limits.maxPhotoBytes, files: 1, fields: 10, fieldSize: 2_000 };
+/** The form's other parts get the room of an ordinary body. */
+const maxFormBytes = limits.maxPhotoBytes + limits.maxBodyBytes;
 
 const tooLarge = (name: string): Refused =>
   new Refused({
@@ -13,8 +19,8 @@ const tooLarge = (name: string): Refused =>
     fields: { [name]: `Must be one file of at most ${limits.maxPhotoBytes} bytes` },
   });
 
-async function readForm(request: FastifyRequest, fileField: string): Promise<FormParts> {
-  const form: FormParts = { fields: new Map() };
+async function readForm(request: FastifyRequest, fileField: string): Promise<Form> {
+  const form: Form = { fields: new Map() };
   try {
     for await (const part of request.parts({ limits: formLimits })) {
       if (part.type === 'field') form.fields.set(part.fieldname, part.value);
@@ -28,24 +34,41 @@ async function readForm(request: FastifyRequest, fileField: string): Promise<For
   return form;
 }
 
-interface FormParts {
-  fields: Map<string, unknown>;
-  file?: Buffer;
+/** The parser only cuts a part short, and would go on reading for as long as the sender sends. */
+function whenTooLarge(request: FastifyRequest, fileField: string): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    let bytes = 0;
+    request.raw.on('data', (chunk: Buffer) => {
+      bytes += chunk.length;
+      if (bytes > maxFormBytes) reject(tooLarge(fileField));
+    });
+  });
 }
 
-/** Reads a form with one file, and holds one of the few upload places until `use` is done. */
-export function readUpload(
-  request: FastifyRequest,
-  fileField: string,
-  use: (fields: object, file: Buffer) => unknown,
-): Promise<unknown> {
-  // Before a byte is read. The form's other parts get the room of an ordinary body.
-  if (Number(request.headers['content-length']) > limits.maxPhotoBytes + limits.maxBodyBytes) {
-    throw tooLarge(fileField);
+/** Reads forms that have one file. They are held in memory, so only a few at once, one a member. */
+export class Uploads {
+  private readonly gate = new Gate(limits.maxParallelUploads);
+  private readonly senders = new Set<string>();
+
+  async read(
+    request: FastifyRequest,
+    sender: string,
+    fileField: string,
+    use: (fields: object, file: Buffer) => unknown,
+  ): Promise<unknown> {
+    if (Number(request.headers['content-length']) > maxFormBytes) throw tooLarge(fileField);
+    if (this.senders.has(sender)) throw new Refused({ code: 'RATE_LIMITED', retryAfterSeconds: 5 });
+
+    this.senders.add(sender);
+    return this.gate
+      .pass(async () => {
+        const { fields, file } = await Promise.race([
+          readForm(request, fileField),
+          whenTooLarge(request, fileField),
+        ]);
+        if (!file) throw invalidField(fileField, 'Must be a file');
+        return use(Object.fromEntries(fields), file);
+      })
+      .finally(() => this.senders.delete(sender));
   }
-  return uploads.pass(async () => {
-    const { fields, file } = await readForm(request, fileField);
-    if (!file) throw invalidField(fileField, 'Must be a file');
-    return use(Object.fromEntries(fields), file);
-  });
 }

@@ -53,6 +53,23 @@ test('a key from a link stays neither in the address nor in plain storage', asyn
   expect(stored.text).not.toContain(store.apiKey);
 });
 
+test("a link cannot send a till's takings to another store without asking", async ({
+  page,
+  sandbox,
+}) => {
+  const [ours, theirs] = [await sandbox.store(), await sandbox.store({ name: 'よその店' })];
+  await openTill(page, ours);
+
+  await page.goto(`/till#key=${theirs.apiKey}`);
+  await expectAccessible(page);
+  await button(page, 'Keep the current key').click();
+  await expect(page.getByRole('heading', { name: ours.name })).toBeVisible();
+
+  await page.goto(`/till#key=${theirs.apiKey}`);
+  await button(page, "Use the link's key").click();
+  await expect(page.getByRole('heading', { name: theirs.name })).toBeVisible();
+});
+
 test('a till whose key is revoked asks for a new one', async ({ page, sandbox }) => {
   const store = await sandbox.store();
   await openTill(page, store);

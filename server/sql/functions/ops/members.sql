@@ -35,7 +35,7 @@ declare
 begin
   if v_email ~ '^[a-z0-9_''+.-]+@([a-z0-9-]+\.)+[a-z]{2,}$' then
     return v_email;
-  elsif v_phone ~ '^\+81[6-9]0[0-9]{8}$' then
+  elsif v_phone ~ '^\+81(?!800)[6-9]0[0-9]{8}$' then
     return v_phone;
   end if;
   perform refuse(

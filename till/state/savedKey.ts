@@ -1,0 +1,3 @@
+import { openKeychain } from '../../src/services/keychain';
+
+export const savedKey = openKeychain('till');
