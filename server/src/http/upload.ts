@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import { limits } from '#contract/limits';
 import { invalidField, Refused } from '../refusal';
@@ -19,6 +20,8 @@ const tooLarge = (name: string): Refused =>
     fields: { [name]: `Must be one file of at most ${limits.maxPhotoBytes} bytes` },
   });
 
+const incomplete = (): Refused => invalidField('body', 'Must be a complete multipart form');
+
 async function readForm(request: FastifyRequest, fileField: string): Promise<Form> {
   const form: Form = { fields: new Map() };
   try {
@@ -29,14 +32,15 @@ async function readForm(request: FastifyRequest, fileField: string): Promise<For
     }
   } catch (error) {
     if ((error as { statusCode?: number }).statusCode === 413) throw tooLarge(fileField);
-    throw invalidField('body', 'Must be a complete multipart form');
+    throw incomplete();
   }
   return form;
 }
 
-/** The parser only cuts a part short, and would go on reading for as long as the sender sends. */
-function whenTooLarge(request: FastifyRequest, fileField: string): Promise<never> {
+/** The parser would read on for as long as the sender sends, and wait for ever on one that left. */
+function whenUnreadable(request: FastifyRequest, fileField: string): Promise<never> {
   return new Promise((_resolve, reject) => {
+    finished(request.raw).catch(() => reject(incomplete()));
     let bytes = 0;
     request.raw.on('data', (chunk: Buffer) => {
       bytes += chunk.length;
@@ -64,7 +68,7 @@ export class Uploads {
       .pass(async () => {
         const { fields, file } = await Promise.race([
           readForm(request, fileField),
-          whenTooLarge(request, fileField),
+          whenUnreadable(request, fileField),
         ]);
         if (!file) throw invalidField(fileField, 'Must be a file');
         return use(Object.fromEntries(fields), file);
