@@ -2,8 +2,8 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { storeKeyPrefix } from '#contract/fields';
 import { merchantRoutes } from '#contract/routes/merchant';
 import { createHttp, isRefusal } from '../../src/services/http';
+import { openKeychain } from '../../src/services/keychain';
 import { Counter } from './Counter';
-import { savedKey } from './savedKey';
 
 export type KeyProblem = 'malformed' | 'unknown' | 'revoked' | 'cannot_save';
 
@@ -15,6 +15,9 @@ type Connection =
   | { state: 'offered'; key: string }
   | { state: 'open'; counter: Counter };
 
+const savedKey = openKeychain('till');
+/** Only a page of our own can frame the till, so its link needs no second thought. */
+const isFramed = window.parent !== window;
 const keyPattern = new RegExp(`^${storeKeyPrefix}[\\w-]+$`);
 
 /** Which store this browser is the till of. */
@@ -29,7 +32,7 @@ export class Till {
     const saved = await savedKey.read().catch(() => null);
     const key = keyInAddress ?? saved;
     if (key === null) this.become({ state: 'needs_key' });
-    else if (saved !== null && key !== saved) this.become({ state: 'offered', key });
+    else if (saved !== null && key !== saved && !isFramed) this.become({ state: 'offered', key });
     else await this.connect(key);
   }
 

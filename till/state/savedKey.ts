@@ -1,3 +1,0 @@
-import { openKeychain } from '../../src/services/keychain';
-
-export const savedKey = openKeychain('till');
