@@ -19,7 +19,7 @@ interface MoneyCall {
   route: Route;
   /** A body that is accepted, and another that is refused. */
   bodies(member: Member): Promise<[object, object]> | [object, object];
-  /** What becomes of a wallet of ¥5,000. */
+  /** What a wallet of ¥5,000 holds before the call, and after it. */
   before?: number;
   after: number;
 }
@@ -61,10 +61,11 @@ const calls: MoneyCall[] = [
   },
 ];
 
-describe.each(calls)('$route.path', ({ route, bodies, before = 5_000, after }) => {
+describe.each(calls.map((call) => [call.route.path, call] as const))('%s', (_, call) => {
+  const { route, bodies, before = 5_000, after } = call;
   const isStore = route.access === 'store';
   const otherRoute = calls.find(
-    (call) => call.route !== route && call.route.access === route.access,
+    (other) => other.route !== route && other.route.access === route.access,
   ) as MoneyCall;
 
   async function scene() {

@@ -37,7 +37,8 @@ export async function startBankLine(sandboxUrl: () => string) {
 
     const heard = line.behave(relay, message);
     line.received.push(message);
-    const answer = await heard;
+    // The bank lives in the server's process, which a test may have killed.
+    const answer = await Promise.resolve(heard).catch(() => 502);
     if (answer === 'hang up') response.destroy();
     else if (typeof answer === 'number') response.writeHead(answer).end();
     else response.end(JSON.stringify(answer));
