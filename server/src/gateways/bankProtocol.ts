@@ -6,7 +6,7 @@ import { id, text } from '#contract/fields';
 
 const direction = z.enum(['debit', 'credit']);
 
-export const linkRequest = z.object({
+const linkRequest = z.object({
   type: z.literal('link'),
   id,
   institutionCode: z.string(),
@@ -17,7 +17,7 @@ export const linkRequest = z.object({
 });
 export type LinkRequest = z.infer<typeof linkRequest>;
 
-export const instructionRequest = z.object({
+const instructionRequest = z.object({
   type: z.literal('instruction'),
   id,
   direction,
@@ -36,7 +36,7 @@ export type GatewayRequest = z.infer<typeof gatewayRequest>;
 
 const aboutLink = z.object({ type: z.literal('link.answer'), id });
 
-export const linkAnswer = z.discriminatedUnion('status', [
+const linkAnswer = z.discriminatedUnion('status', [
   aboutLink.extend({
     status: z.literal('pending'),
     authUrl: z.url({ protocol: /^https?$/ }).nullish(),
@@ -50,12 +50,11 @@ export const linkAnswer = z.discriminatedUnion('status', [
 ]);
 export type LinkAnswer = z.infer<typeof linkAnswer>;
 
-export const instructionAnswer = z.object({
+const instructionAnswer = z.object({
   type: z.literal('instruction.answer'),
   id,
   status: z.enum(['pending', 'completed', 'refused']),
 });
-export type InstructionAnswer = z.infer<typeof instructionAnswer>;
 
 /** A callback carries the same answer that asking again would give. */
 export const gatewayAnswer = z.union([linkAnswer, instructionAnswer]);
