@@ -14,7 +14,6 @@ interface Props {
   onChange: (typed: string) => void;
   onBlur?: () => void;
   onSubmit?: () => void;
-  hint?: string;
   error?: string;
 }
 
@@ -25,7 +24,6 @@ export function AmountInput({
   onChange,
   onBlur,
   onSubmit,
-  hint,
   error,
 }: Props): ReactElement {
   const { colors, isShort } = useTheme();
@@ -67,11 +65,6 @@ export function AmountInput({
         </View>
       </View>
       {error !== undefined && <FieldError>{error}</FieldError>}
-      {error === undefined && hint !== undefined && (
-        <Text color="quiet" maxScale={1.4}>
-          {hint}
-        </Text>
-      )}
     </View>
   );
 }

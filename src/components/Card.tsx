@@ -30,7 +30,7 @@ export function RowCard({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.line }} />;
 }

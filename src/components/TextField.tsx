@@ -98,13 +98,18 @@ function Labelled({
         style: [styles.input, look],
         ...input,
       })}
-      {error !== undefined && <FieldError>{error}</FieldError>}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="quiet">
-          {hint}
-        </Text>
-      )}
+      <FieldNote error={error} hint={hint} />
     </View>
+  );
+}
+
+/** What goes under a field: its error, or else its hint. */
+function FieldNote({ error, hint }: Pick<Props, 'error' | 'hint'>): ReactElement | null {
+  if (error !== undefined) return <FieldError>{error}</FieldError>;
+  return hint === undefined ? null : (
+    <Text variant="caption" color="quiet">
+      {hint}
+    </Text>
   );
 }
 

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { accountRoutes } from '#contract/routes/account';
 import { moneyRoutes } from '#contract/routes/money';
 import {
@@ -57,6 +58,8 @@ test('a newcomer registers, links a bank, charges and pays', async () => {
   expect(input('Kana name').props.value).toBeUndefined();
   fireEvent(input('Kana name'), 'blur');
   expect(input('Kana name')).toHaveDisplayValue('ヤマダ');
+  await tap('Back', 'Continue setup');
+  expect(input('Full name')).toHaveDisplayValue('山田　花子');
   type('Birth date', '19520409');
   type('PIN', '482913');
   type('PIN again', '482913');
@@ -120,6 +123,28 @@ test('what is not an amount gets a clear error, and cannot be sent', async () =>
       pasted ? 1 : 0,
     );
   }
+});
+
+test('a refusal is said aloud, with whether money moved, and what was typed stays', async () => {
+  const limit = { reason: 'single_charge', limit: 50_000 };
+  server.on(moneyRoutes.charge, () => refuse('LIMIT_EXCEEDED', limit));
+  await launch();
+  await tap('Charge');
+  type('Amount', '50001');
+  await tap('Confirm');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'That is over the limit for one charge No money was moved.\nYou can charge up to ¥50,000 at a time.',
+  );
+  expect(input('Amount')).toHaveDisplayValue('50,001');
+});
+
+test('money that arrives is told on whatever screen is open', async () => {
+  await launch();
+  await tap('Receive');
+  const received = { type: 'transfer_in', storeName: null, counterpartyName: '山＊ 花＊' } as const;
+  await socketSays('transaction.updated', anOutcome(undefined, received));
+  expect(screen.getByText('Money received')).toBeOnTheScreen();
+  expect(screen.getByText('¥1,200 · 山＊ 花＊')).toBeOnTheScreen();
 });
 
 describe('the offline banner', () => {

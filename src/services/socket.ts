@@ -1,7 +1,7 @@
 import { io } from 'socket.io-client';
 import { timings } from '#contract/limits';
 
-export interface SocketOptions<Events> {
+interface SocketOptions<Events> {
   /** The access token or store key, asked anew for each handshake. */
   credential: () => string | null;
   events: Events;

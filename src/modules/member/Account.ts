@@ -7,7 +7,7 @@ import type { Session } from '../session';
 import type { Member } from './Member';
 
 type Identity = RouteRequest<typeof accountRoutes.submitIdentity>['body'];
-export type BankLink = RouteRequest<typeof accountRoutes.linkBankAccount>['body'];
+type BankLink = RouteRequest<typeof accountRoutes.linkBankAccount>['body'];
 
 const uploadTimeoutMs = 120_000;
 

@@ -8,7 +8,7 @@ import { storage } from '../../services/storage';
 import type { Preferences } from '../preferences';
 
 /** Why the member cannot move money yet. */
-export type Obstacle = RefusalReason<'NOT_ACTIVE'>;
+type Obstacle = RefusalReason<'NOT_ACTIVE'>;
 
 interface Known {
   me: Me;

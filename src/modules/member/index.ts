@@ -1,2 +1,2 @@
-export { Account, type BankLink } from './Account';
-export { Member, type Obstacle } from './Member';
+export { Account } from './Account';
+export { Member } from './Member';

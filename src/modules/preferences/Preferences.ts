@@ -4,7 +4,7 @@ import { phoneLanguage } from '../../services/phoneLanguage';
 import { storage } from '../../services/storage';
 
 export const textScales = [1, 1.25, 1.5, 2] as const;
-export type TextScale = (typeof textScales)[number];
+type TextScale = (typeof textScales)[number];
 
 interface Choices {
   language: Language | 'phone';

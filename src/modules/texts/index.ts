@@ -1,3 +1,3 @@
-export { bilingual, type Message } from './bilingual';
+export type { Message } from './bilingual';
 export { explain, type Explanation, type Problem } from './explain';
 export { textsFor, TextsContext, useTexts, type Texts } from './texts';

@@ -18,7 +18,7 @@ export const stores = bilingual({
   ja: {
     title: '使えるお店',
     search: 'お店の名前で探す',
-    searchExample: '名前の一部や、よみがな',
+    searchExample: '名前・よみがな',
     category: '業種',
     area: '地域',
     anyCategory: 'すべての業種',

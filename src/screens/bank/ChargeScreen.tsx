@@ -25,7 +25,7 @@ export const ChargeScreen = observer(function ChargeScreen() {
     >
       {account && <Party icon="bank-outline" label={charge.from} name={account.brief} />}
       <AmountEntry amount={amount} hint={charge.hint(wallet.balanceTotal, most)}>
-        <Presets presets={presets} onChoose={amount.type} />
+        <Presets presets={presets} amount={amount} />
       </AmountEntry>
     </Page>
   );

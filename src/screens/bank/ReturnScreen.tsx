@@ -23,7 +23,7 @@ export const ReturnScreen = observer(function ReturnScreen() {
       {account && <Party icon="bank-outline" label={texts.to} name={account.brief} />}
       <AmountEntry amount={amount} hint={texts.returnable(returnable)}>
         {returnable > 0 && (
-          <Presets presets={[{ yen: returnable, label: texts.all }]} onChoose={amount.type} />
+          <Presets presets={[{ yen: returnable, label: texts.all }]} amount={amount} />
         )}
       </AmountEntry>
     </Page>

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '#contract/entities';
 import { ChipRow } from '../../components/Choices';
@@ -20,6 +20,8 @@ export const HistoryScreen = observer(function HistoryScreen() {
   const { history } = useMemberModules();
   const { items } = history.list;
   useFresh(history.list);
+  // A filter left on would hide the next payment from someone who has forgotten about it.
+  useEffect(() => () => history.setFilter('all'), [history]);
   const sharesDay = (item: Transaction, other?: Transaction): boolean =>
     other !== undefined && isSameDay(item.createdAt, other.createdAt);
   return (

@@ -14,6 +14,7 @@ import { useTexts } from '../../modules/texts';
 import { useAppModules, useMemberModules } from '../../modules/wiring';
 import { Page } from '../parts/Page';
 import { PinField, usePin } from '../parts/PinFields';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useField } from '../parts/useField';
 import { useOpenLink } from '../parts/useOpenLink';
 import { useSubmit } from '../parts/useReport';
@@ -24,7 +25,7 @@ import { OnboardingStep } from './OnboardingStep';
 /** Links a first account, or another in place of the verified one. It closes once that is done. */
 export const LinkAccount = observer(function LinkAccount() {
   const { bank, language, onboarding } = useTexts();
-  const { connection, region } = useAppModules();
+  const { region } = useAppModules();
   const { account, member } = useMemberModules();
   const { bankAccount, pendingBankAccount: link, identity } = member.me;
   const stack = useStack();
@@ -85,9 +86,7 @@ export const LinkAccount = observer(function LinkAccount() {
       // A new answer from the bank starts the page again at the top, where the answer is.
       key={link?.id}
       title={title}
-      footer={
-        <Button label={bank.submit} busy={isBusy} disabled={!connection.isOnline} onPress={send} />
-      }
+      footer={<SubmitButton label={bank.submit} busy={isBusy} onPress={send} />}
     >
       {step}
       {link?.status === 'failed' ? (

@@ -1,16 +1,16 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
 import * as field from '#contract/fields';
-import { Button } from '../../components/Button';
 import type { Photo } from '../../components/camera';
 import { Card } from '../../components/Card';
 import { showFlash } from '../../components/Flash';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
 import { Page } from '../parts/Page';
 import { NewPinFields, useNewPin } from '../parts/PinFields';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useField, type Field } from '../parts/useField';
 import { useSubmit } from '../parts/useReport';
 import { IdPhoto } from './IdPhoto';
@@ -29,7 +29,6 @@ function useProfileField(name: 'fullName' | 'kanaName' | 'birthDate'): Field {
 export const ProfileForm = observer(function ProfileForm() {
   const { general, onboarding } = useTexts();
   const { profile } = onboarding;
-  const { connection } = useAppModules();
   const { account, member } = useMemberModules();
   const { isBusy, submit } = useSubmit();
   const fields = {
@@ -64,14 +63,7 @@ export const ProfileForm = observer(function ProfileForm() {
   return (
     <Page
       title={profile.title}
-      footer={
-        <Button
-          label={profile.submit}
-          busy={isBusy}
-          disabled={!connection.isOnline}
-          onPress={send}
-        />
-      }
+      footer={<SubmitButton label={profile.submit} busy={isBusy} onPress={send} />}
     >
       <OnboardingStep step="profile" />
       <Text>{profile.intro}</Text>

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
 import * as field from '#contract/fields';
-import { Button } from '../../components/Button';
 import { Segmented } from '../../components/Choices';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -10,6 +9,7 @@ import { useTexts } from '../../modules/texts';
 import { useAppModules } from '../../modules/wiring';
 import { formatMobileNumber } from '../../utils/digits';
 import { Page } from '../parts/Page';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useField } from '../parts/useField';
 import { useSubmit } from '../parts/useReport';
 import { useStack } from '../routes';
@@ -23,7 +23,7 @@ const keyboards = {
 export const SignInScreen = observer(function SignInScreen() {
   const { language, onboarding, problems } = useTexts();
   const { signIn } = onboarding;
-  const { connection, session } = useAppModules();
+  const { session } = useAppModules();
   const stack = useStack();
   const { isBusy, submit } = useSubmit();
   const [method, setMethod] = useState<'phone' | 'email'>('phone');
@@ -47,14 +47,7 @@ export const SignInScreen = observer(function SignInScreen() {
   return (
     <Page
       title={signIn.title}
-      footer={
-        <Button
-          label={signIn.send}
-          busy={isBusy}
-          disabled={!connection.isOnline}
-          onPress={sendCode}
-        />
-      }
+      footer={<SubmitButton label={signIn.send} busy={isBusy} onPress={sendCode} />}
     >
       {session.signOutReason === 'ended' ? (
         <Notice

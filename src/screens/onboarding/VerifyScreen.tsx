@@ -11,6 +11,7 @@ import { useAppModules } from '../../modules/wiring';
 import { formatMobileNumber } from '../../utils/digits';
 import { Page } from '../parts/Page';
 import { PinField, usePin } from '../parts/PinFields';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useField } from '../parts/useField';
 import { useSubmit } from '../parts/useReport';
 import type { RouteProps } from '../routes';
@@ -23,7 +24,7 @@ export const VerifyScreen = observer(function VerifyScreen({
   const { address, challengeId } = route.params;
   const { general, language, onboarding } = useTexts();
   const texts = onboarding.code;
-  const { connection, session } = useAppModules();
+  const { session } = useAppModules();
   const { isBusy, submit } = useSubmit();
   const code = useField(field.oneTimeCode, texts.invalid);
   const pin = usePin();
@@ -57,14 +58,7 @@ export const VerifyScreen = observer(function VerifyScreen({
   return (
     <Page
       title={needsPin ? general.pin.label : texts.title}
-      footer={
-        <Button
-          label={general.continue}
-          busy={isBusy}
-          disabled={!connection.isOnline}
-          onPress={verify}
-        />
-      }
+      footer={<SubmitButton label={general.continue} busy={isBusy} onPress={verify} />}
     >
       {needsPin ? (
         <>

@@ -11,7 +11,7 @@ import { useTheme } from '../../components/theme';
 import { useTexts } from '../../modules/texts';
 import { applyKey } from '../../utils/yen';
 
-interface TypedAmount {
+export interface TypedAmount {
   typed: string;
   /** Null unless what is typed is an amount that can be sent. */
   yen: number | null;
@@ -62,11 +62,10 @@ export function AmountEntry({ amount, hint, children }: Props): ReactElement {
         value={amount.typed}
         onChange={amount.type}
         onBlur={() => amount.yen !== null && amount.type(String(amount.yen))}
-        hint={isShort ? undefined : hint}
         error={amount.error}
       />
       {isShort && keypad}
-      {isShort && <Text color="quiet">{hint}</Text>}
+      <Text color="quiet">{hint}</Text>
       {children}
       <Spacer />
       {!isShort && keypad}

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button';
 import { hideFlash } from '../../components/Flash';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { MoneyAction, Order } from '../../modules/attempt';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
+import { SubmitButton } from './SubmitButton';
 import { useReport } from './useReport';
 
 interface GateProps {
@@ -19,7 +19,6 @@ interface GateProps {
 /** Offline, or while another attempt is unknown, no money action can start. */
 const GatedButton = observer(function GatedButton({ label, isReady, onPress }: GateProps) {
   const { general, home } = useTexts();
-  const { connection } = useAppModules();
   const { attempt } = useMemberModules();
   const isSending = attempt.current.state === 'sending';
   return (
@@ -29,10 +28,10 @@ const GatedButton = observer(function GatedButton({ label, isReady, onPress }: G
           {home.unresolved.body}
         </Text>
       )}
-      <Button
+      <SubmitButton
         label={isSending ? general.processing : label}
         busy={isSending}
-        disabled={!isReady || !connection.isOnline || !attempt.isIdle}
+        disabled={!isReady || !attempt.isIdle}
         onPress={() => {
           hideFlash();
           Keyboard.dismiss();

@@ -6,10 +6,11 @@ import { Button } from '../../components/Button';
 import { useCameraAccess } from '../../components/camera';
 import { TextField } from '../../components/TextField';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
 import { CameraOff } from '../parts/CameraOff';
 import { Page } from '../parts/Page';
 import { Scanner, useLookup } from '../parts/Scanner';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useField } from '../parts/useField';
 import { useStack } from '../routes';
 
@@ -17,7 +18,6 @@ const typedStoreCode = z.string().trim().pipe(field.storeCode);
 
 export const ScanTab = observer(function ScanTab({ tabs }: { tabs: ReactElement }) {
   const { general, pay } = useTexts();
-  const { connection } = useAppModules();
   const { lookup: codes } = useMemberModules();
   const stack = useStack();
   const access = useCameraAccess();
@@ -55,14 +55,7 @@ export const ScanTab = observer(function ScanTab({ tabs }: { tabs: ReactElement 
   return (
     <Page
       title={pay.title}
-      footer={
-        <Button
-          label={general.continue}
-          busy={lookup.isBusy}
-          disabled={!connection.isOnline}
-          onPress={send}
-        />
-      }
+      footer={<SubmitButton label={general.continue} busy={lookup.isBusy} onPress={send} />}
     >
       {tabs}
       <TextField

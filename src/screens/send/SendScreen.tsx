@@ -2,22 +2,21 @@ import { observer } from 'mobx-react';
 import { useState, type ReactElement } from 'react';
 import type { Recipient } from '#contract/entities';
 import * as field from '#contract/fields';
-import { Button } from '../../components/Button';
 import { useCameraAccess } from '../../components/camera';
 import { Segmented } from '../../components/Choices';
 import { DigitsField } from '../../components/TextField';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
 import { CameraOff } from '../parts/CameraOff';
 import { Page } from '../parts/Page';
 import { Scanner, useLookup, type Lookup } from '../parts/Scanner';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useField } from '../parts/useField';
 import { useStack } from '../routes';
 
 export const SendScreen = observer(function SendScreen() {
   const { general, money } = useTexts();
   const { send } = money;
-  const { connection } = useAppModules();
   const { lookup } = useMemberModules();
   const stack = useStack();
   const [tab, setTab] = useState<'number' | 'scan'>('number');
@@ -30,14 +29,7 @@ export const SendScreen = observer(function SendScreen() {
     const typed = memberNo.read();
     if (typed !== null) byNumber.lookUp(typed);
   };
-  const next = (
-    <Button
-      label={general.continue}
-      busy={byNumber.isBusy}
-      disabled={!connection.isOnline}
-      onPress={find}
-    />
-  );
+  const next = <SubmitButton label={general.continue} busy={byNumber.isBusy} onPress={find} />;
   return (
     <Page title={send.title} footer={tab === 'number' ? next : undefined}>
       <Segmented

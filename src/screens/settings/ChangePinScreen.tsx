@@ -1,17 +1,16 @@
 import { observer } from 'mobx-react';
-import { Button } from '../../components/Button';
 import { showFlash } from '../../components/Flash';
 import { Notice } from '../../components/Notice';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
 import { Page } from '../parts/Page';
 import { NewPinFields, PinField, useNewPin, usePin } from '../parts/PinFields';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useSubmit } from '../parts/useReport';
 import { useStack } from '../routes';
 
 export const ChangePinScreen = observer(function ChangePinScreen() {
   const texts = useTexts().settings.pin;
-  const { connection } = useAppModules();
   const { account, member } = useMemberModules();
   const stack = useStack();
   const { isBusy, submit } = useSubmit();
@@ -32,14 +31,7 @@ export const ChangePinScreen = observer(function ChangePinScreen() {
   return (
     <Page
       title={texts.title}
-      footer={
-        <Button
-          label={texts.title}
-          busy={isBusy}
-          disabled={!connection.isOnline}
-          onPress={change}
-        />
-      }
+      footer={<SubmitButton label={texts.title} busy={isBusy} onPress={change} />}
     >
       {member.me.user.mustChangePin && <Notice icon="lock-outline" body={texts.temporary} />}
       <PinField pin={current} label={texts.current} hint={undefined} />

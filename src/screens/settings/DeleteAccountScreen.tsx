@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Choices';
 import { Notice } from '../../components/Notice';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
 import { Page } from '../parts/Page';
 import { PinField, usePin } from '../parts/PinFields';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useFresh } from '../parts/useFresh';
 import { useSubmit } from '../parts/useReport';
 import { useStack } from '../routes';
@@ -14,7 +14,6 @@ import { useStack } from '../routes';
 export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
   const { problems, refusals, settings } = useTexts();
   const texts = settings.delete;
-  const { connection } = useAppModules();
   const { account, coupons, member } = useMemberModules();
   const { user, wallet } = member.me;
   const stack = useStack();
@@ -33,11 +32,11 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen() {
     <Page
       title={texts.title}
       footer={
-        <Button
+        <SubmitButton
           variant="danger"
           label={texts.confirm}
           busy={isBusy}
-          disabled={!isSettled || !connection.isOnline}
+          disabled={!isSettled}
           onPress={remove}
         />
       }

@@ -1,17 +1,16 @@
 import { observer } from 'mobx-react';
-import { Button } from '../../components/Button';
 import { showFlash } from '../../components/Flash';
 import { Notice } from '../../components/Notice';
 import { useTexts } from '../../modules/texts';
-import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { useMemberModules } from '../../modules/wiring';
 import { Page } from '../parts/Page';
 import { PinField, usePin } from '../parts/PinFields';
+import { SubmitButton } from '../parts/SubmitButton';
 import { useSubmit } from '../parts/useReport';
 import { useStack } from '../routes';
 
 export const RemoveBankScreen = observer(function RemoveBankScreen() {
   const texts = useTexts().settings.bank;
-  const { connection } = useAppModules();
   const { account } = useMemberModules();
   const stack = useStack();
   const { isBusy, submit } = useSubmit();
@@ -31,15 +30,7 @@ export const RemoveBankScreen = observer(function RemoveBankScreen() {
   return (
     <Page
       title={texts.remove}
-      footer={
-        <Button
-          variant="danger"
-          label={texts.remove}
-          busy={isBusy}
-          disabled={!connection.isOnline}
-          onPress={remove}
-        />
-      }
+      footer={<SubmitButton variant="danger" label={texts.remove} busy={isBusy} onPress={remove} />}
     >
       <Notice tone="danger" body={texts.removeWarning} />
       <PinField pin={pin} />

@@ -74,6 +74,22 @@ test('Payment complete moves, and the same receipt in History is marked as past 
   await expect(tick.or(clock)).toHaveCount(0);
 });
 
+test('when less motion is asked for, the tick stands still and the clock still runs', async ({
+  page,
+  openApp,
+  sandbox,
+}) => {
+  const [member, store] = await Promise.all([sandbox.member(3_000), sandbox.store()]);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await redeem(store, await resident(await openApp(member)).present(), 700);
+  const [tick, clock] = [page.getByTestId('tick'), page.getByTestId('running-clock')];
+  const nextSecond = async () => expect(clock).not.toHaveText(await clock.innerText());
+  await nextSecond();
+  const before = await tick.innerHTML();
+  await nextSecond();
+  expect(await tick.innerHTML()).toBe(before);
+});
+
 test('a bought coupon is spent first in both pay modes, as far as the payer allows', async ({
   openApp,
   sandbox,

@@ -1,7 +1,7 @@
 import type { RecordedRefusal, RefusalCode, RefusalReason, refusalReasons } from '#contract/errors';
 import type { Message } from '../bilingual';
 
-export type Wording = (refusal: Omit<RecordedRefusal, 'code'>) => Message;
+type Wording = (refusal: Omit<RecordedRefusal, 'code'>) => Message;
 
 /** A code or reason added to the contract fails to compile until both languages have words for it. */
 export type RefusalWordings = {
