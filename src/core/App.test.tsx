@@ -72,6 +72,7 @@ test('a newcomer registers, links a bank, charges and pays', async () => {
   type('Account number', '123-45678');
   await tap('Link this account');
   expect(screen.getByText('Enter 7 digits.')).toBeOnTheScreen();
+  expect(screen.getAllByText('Account number')).toHaveLength(2);
   type('Account number', '123-4567');
   await tap('Link this account', 'Charge', '¥3,000', 'Confirm', 'Done');
   expect(balance()).toHaveTextContent('¥3,000');

@@ -16,7 +16,8 @@ export class Connection {
   isOnline = true;
   isForeground = true;
   readonly clock = new ServerClock();
-  private answers = 0;
+  private requestsSent = 0;
+  private decidingRequest = 0;
   private isWatching = false;
   private nextProbe: ReturnType<typeof setTimeout> | undefined = undefined;
 
@@ -25,8 +26,11 @@ export class Connection {
   }
 
   readonly call: Call = async (route, request) => {
+    const serial = this.nextSerial();
     const reply = await this.http(route, request);
-    if (!this.takeAnswer(reply) && this.isOnline) void this.check();
+    // One failed call is no proof: it may have been the only one lost.
+    if (isAnswer(reply)) this.decide(serial, reply);
+    else if (this.isOnline) void this.check();
     return reply;
   };
 
@@ -44,25 +48,23 @@ export class Connection {
 
   /** Also sets the clock. */
   async check(): Promise<void> {
-    const answersBefore = this.answers;
-    const reply = await this.http(accountRoutes.health, { timeoutMs: probeTimeoutMs });
-    if (!this.takeAnswer(reply) && this.answers === answersBefore) this.goOffline();
+    const serial = this.nextSerial();
+    this.decide(serial, await this.http(accountRoutes.health, { timeoutMs: probeTimeoutMs }));
   }
 
-  private takeAnswer(reply: Reply<unknown>): boolean {
-    if (reply.kind !== 'ok' && reply.kind !== 'refused') return false;
+  private nextSerial(): number {
+    return ++this.requestsSent;
+  }
+
+  /** The request sent last has the last word, in whatever order the replies come. */
+  private decide(serial: number, reply: Reply<unknown>): void {
     const { serverTime } = ((reply.kind === 'ok' && reply.answer) || {}) as { serverTime?: string };
     if (serverTime !== undefined) this.clock.set(serverTime);
-    this.answers += 1;
-    this.isOnline = true;
+    if (serial < this.decidingRequest) return;
+    this.decidingRequest = serial;
+    this.isOnline = isAnswer(reply);
     clearTimeout(this.nextProbe);
-    return true;
-  }
-
-  private goOffline(): void {
-    this.isOnline = false;
-    clearTimeout(this.nextProbe);
-    if (!this.isWatching || !this.isForeground) return;
+    if (this.isOnline || !this.isWatching || !this.isForeground) return;
     this.nextProbe = setTimeout(() => void this.check(), probeAgainMs);
   }
 
@@ -75,4 +77,8 @@ export class Connection {
     this.isWatching = false;
     clearTimeout(this.nextProbe);
   }
+}
+
+function isAnswer({ kind }: Reply<unknown>): boolean {
+  return kind === 'ok' || kind === 'refused';
 }

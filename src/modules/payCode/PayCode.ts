@@ -57,8 +57,6 @@ export class PayCode {
 
   setOpen(isOpen: boolean): void {
     this.isOpen = isOpen;
-    // Switching coupons off is for one visit to the till.
-    if (!isOpen) this.usesCoupons = true;
     this.retry();
   }
 

@@ -71,8 +71,8 @@ export const onboarding = bilingual({
       pinPurpose:
         'You will need it on a new phone and to change your bank account, but not to pay.',
       submit: 'Submit',
-      incomplete: 'Check the marked fields',
     },
+    incomplete: 'Please check these',
     photo: {
       title: 'ID photo',
       which: "A driver's licence, residence card, or the front of a My Number card.",
@@ -162,8 +162,8 @@ export const onboarding = bilingual({
       pinTitle: '暗証番号を決める',
       pinPurpose: '機種変更や口座の変更のときに使います。お支払いでは使いません。',
       submit: '送信する',
-      incomplete: '赤い印の項目をご確認ください',
     },
+    incomplete: '次の項目をご確認ください',
     photo: {
       title: '本人確認書類の写真',
       which: '運転免許証、在留カード、マイナンバーカード（おもて面）のいずれか。',

@@ -21,15 +21,17 @@ import { useSubmit } from '../parts/useReport';
 import { Waiting } from '../parts/Waiting';
 import { useStack } from '../routes';
 import { OnboardingStep } from './OnboardingStep';
+import { useIncompleteFlash } from './useIncompleteFlash';
 
 /** Links a first account, or another in place of the verified one. It closes once that is done. */
 export const LinkAccount = observer(function LinkAccount() {
-  const { bank, language, onboarding } = useTexts();
+  const { bank, general, language } = useTexts();
   const { region } = useAppModules();
   const { account, member } = useMemberModules();
   const { bankAccount, pendingBankAccount: link, identity } = member.me;
   const stack = useStack();
   const { isBusy, submit } = useSubmit();
+  const flashIncomplete = useIncompleteFlash();
 
   const [oldId] = useState(bankAccount?.id);
   const isChange = oldId !== undefined;
@@ -53,7 +55,12 @@ export const LinkAccount = observer(function LinkAccount() {
     const pin = isChange ? pinField.read() : undefined;
     setHasTried(true);
     if (!institutionCode || !branchCode || !accountNumber || pin === null) {
-      return showFlash({ tone: 'danger', title: onboarding.profile.incomplete });
+      return flashIncomplete({
+        [bank.institution]: institutionCode ?? null,
+        [bank.branchCode.label]: branchCode,
+        [bank.accountNumber.label]: accountNumber,
+        [general.pin.label]: pin,
+      });
     }
     submit(() =>
       account.linkBank({ institutionCode, branchCode, accountType: type, accountNumber, pin }),

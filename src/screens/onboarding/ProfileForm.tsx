@@ -3,7 +3,6 @@ import { useState } from 'react';
 import * as field from '#contract/fields';
 import type { Photo } from '../../components/camera';
 import { Card } from '../../components/Card';
-import { showFlash } from '../../components/Flash';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useTexts } from '../../modules/texts';
@@ -15,6 +14,7 @@ import { useField, type Field } from '../parts/useField';
 import { useSubmit } from '../parts/useReport';
 import { IdPhoto } from './IdPhoto';
 import { OnboardingStep } from './OnboardingStep';
+import { useIncompleteFlash } from './useIncompleteFlash';
 
 function useProfileField(name: 'fullName' | 'kanaName' | 'birthDate'): Field {
   const { invalid } = useTexts().onboarding.profile[name];
@@ -31,6 +31,7 @@ export const ProfileForm = observer(function ProfileForm() {
   const { profile } = onboarding;
   const { account, member } = useMemberModules();
   const { isBusy, submit } = useSubmit();
+  const flashIncomplete = useIncompleteFlash();
   const fields = {
     fullName: useProfileField('fullName'),
     kanaName: useProfileField('kanaName'),
@@ -48,7 +49,13 @@ export const ProfileForm = observer(function ProfileForm() {
     const pin = hasPin ? undefined : newPin.read();
     setHasTried(true);
     if (!fullName || !kanaName || !birthDate || !photo || pin === null) {
-      return showFlash({ tone: 'danger', title: profile.incomplete });
+      return flashIncomplete({
+        [profile.fullName.label]: fullName,
+        [profile.kanaName.label]: kanaName,
+        [profile.birthDate.label]: birthDate,
+        [onboarding.photo.title]: photo,
+        [general.pin.label]: pin,
+      });
     }
     submit(() => account.submitProfile({ fullName, kanaName, birthDate }, photo.file, pin));
   };

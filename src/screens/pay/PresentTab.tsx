@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { limits } from '#contract/limits';
 import { Card } from '../../components/Card';
@@ -25,6 +25,8 @@ export const PresentTab = observer(function PresentTab({ tabs }: { tabs: ReactEl
       return () => payCode.setOpen(false);
     }, [payCode]),
   );
+  // Switching coupons off is for one visit to the till.
+  useEffect(() => () => payCode.setUsesCoupons(true), [payCode]);
   const mayHoldCoupons = coupons.heldValue > 0 || coupons.held.state === 'failed';
   return (
     <Page title={pay.title}>

@@ -78,6 +78,8 @@ test('a payment made as the app was closed on Present is shown at the next launc
 }) => {
   const me = resident(await openApp(member));
   const token = await me.present();
+  // An app that is killed gets no chance to end its code.
+  await page.evaluate(() => void (window.fetch = () => new Promise(() => undefined)));
   await page.goto('/health');
   await redeem(store, token, 1_200);
   await page.goto('/app');
