@@ -5,7 +5,7 @@ export const ja: typeof en = {
   loading: '読み込み中…',
   tryAgain: 'もう一度試す',
   cancel: 'やめる',
-  receiptNo: '受付番号',
+  receiptNo: 'レシート番号',
   time: '日時',
   fromBalance: '残高から',
   fromCoupons: 'クーポンから',
@@ -83,7 +83,7 @@ export const ja: typeof en = {
         LIMIT_EXCEEDED:
           '返金すると、お客さまの残高が上限を超えます。残高を使うか口座に戻すようご案内し、そのあとでもう一度返金してください。',
         MEMBER_NOT_FOUND:
-          'お客さまは退会済みです。受付番号を添えてサポート窓口に連絡するよう、ご案内ください。',
+          'お客さまは退会済みです。レシート番号を添えてサポート窓口に連絡するよう、ご案内ください。',
         ALREADY_REFUNDED: 'この支払いは、すでに返金済みです。',
         ABANDONED: 'サーバーに届かなかったため、取り消しました。もう一度お試しください。',
       },
@@ -98,7 +98,7 @@ export const ja: typeof en = {
 
   arrival: {
     title: 'ステッカーでの支払い',
-    help: 'お客さまの画面の受付番号と見比べてください。',
+    help: 'お客さまの画面のレシート番号と見比べてください。',
     more: (count) => `ほか${count}件は、売上の「新着」をご覧ください`,
     acknowledge: '確認',
   },

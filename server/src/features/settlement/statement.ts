@@ -45,7 +45,7 @@ export function summaryRows({ firstDay, day, payDate }: Period, totals: Totals):
     ['振込予定日 Pay date', totals.paid > 0 ? payDate : null],
     ['次回への繰越 Carried forward', totals.carriedForward],
     [],
-    ['日時 Time', '区分 Kind', '受付番号 Receipt', '金額 Amount', 'うちクーポン Coupon part'],
+    ['日時 Time', '区分 Kind', 'レシート番号 Receipt', '金額 Amount', 'うちクーポン Coupon part'],
   ];
 }
 
