@@ -67,7 +67,10 @@ export class Batcher<Item, Result extends { busy: boolean }> {
   private async send(batch: Waiting<Item, Result>[]): Promise<void> {
     try {
       const results = await this.run(batch.map((waiting) => waiting.item));
-      batch.forEach((waiting, index) => this.settle(waiting, results[index] as Result));
+      // After the next batch has left, so that the database works while these are answered.
+      setImmediate(() => {
+        batch.forEach((waiting, index) => this.settle(waiting, results[index] as Result));
+      });
     } catch (error) {
       if (batch.length === 1 || isPassing(error)) {
         for (const waiting of batch) this.fail(waiting, error);
