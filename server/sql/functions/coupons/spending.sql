@@ -2,7 +2,8 @@
 create or replace function live_coupons(p_member_id uuid, p_today date)
 returns table (id uuid, offer_id uuid, remaining_value integer, use_end date) language sql stable as $$
   select coupon.id, coupon.offer_id, coupon.remaining_value, offer.use_end
-  from held_coupons coupon join coupon_offers offer on offer.id = coupon.offer_id
+  from held_coupons coupon,
+  lateral (select use_end from coupon_offers where id = coupon.offer_id limit 1) offer
   where coupon.member_id = p_member_id and p_today <= offer.use_end
 $$;
 
@@ -64,7 +65,7 @@ begin
     'daysLeft', live.use_end - v_today
   )
   from live_coupons(p_member_id, v_today) live
-  join held_coupons held using (id)
+  join held_coupons held on held.id = live.id and held.member_id = p_member_id
   join coupon_offers offer on offer.id = live.offer_id
   where p_cursor is null
      or (live.use_end, live.id) > (select use_end, id from live_coupons(p_member_id, '-infinity') where id = p_cursor)

@@ -20,7 +20,7 @@ begin
     update held_coupons
     set remaining_value = remaining_value + total.change
     from (select id, sum(change) as change from side where account = 'coupon' group by id) total
-    where held_coupons.id = total.id
+    where held_coupons.id = any (array[total.id])
   )
   update wallets
   set balance_charged = balance_charged + total.charged,
@@ -33,5 +33,5 @@ begin
            sum(case account when 'member_received' then change else 0 end) as received
     from side where account <> 'coupon' group by id
   ) total
-  where wallets.member_id = total.id;
+  where wallets.member_id = any (array[total.id]);
 end $$;

@@ -18,8 +18,8 @@ begin
              from usable_coupons(ordered.member_id, ordered.store_id, v_today)
            ) end as available
     from unnest(p_orders) ordered
-    left join wallets wallet on wallet.member_id = ordered.member_id
-    left join stores store on store.id = ordered.store_id
+    left join wallet_row(ordered.member_id) wallet on true
+    left join store_row(ordered.store_id) store on true
   ),
   judged as materialized (
     select new_id(v_id_prefix) as id, member_id, client_tx_id, store_id, amount, share,

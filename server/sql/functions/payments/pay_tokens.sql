@@ -45,7 +45,7 @@ create or replace function declined_fields(p_request requests) returns jsonb lan
   select coalesce((
     select jsonb_build_object('amount', token.amount, 'storeId', store.id, 'storeName', store.name)
     from pay_token_of(p_request.caller_id, p_request.client_tx_id) token
-    join stores store on store.id = token.store_id
+    join store_row(token.store_id) store on true
     where p_request.kind = 'pay_token'
   ), '{}')
 $$;

@@ -26,9 +26,9 @@ begin
          array_agg(case when is_live then token.token end)
   into v_orders, v_live_tokens
   from unnest(p_requests) request
-  left join pay_tokens token on token.token = request.body ->> 'token' and token.member_id = request.other_member_id
-  left join members member on member.id = token.member_id
-  left join requests issued on (issued.caller_id, issued.client_tx_id) = (token.member_id, token.client_tx_id),
+  left join pay_token_row(request.body ->> 'token') token on token.member_id = request.other_member_id
+  left join member_row(token.member_id) member on true
+  left join request_row(token.member_id, token.client_tx_id) issued on true,
   lateral (
     select p_now < token.expires_at
       and token.sign_in_id = member.sign_in_id
@@ -47,13 +47,14 @@ begin
   tokens_used as (
     update pay_tokens
     set used_at = p_now, store_id = redeemed.store_id, amount = redeemed.amount
-    from redeemed where pay_tokens.token = redeemed.token
+    from redeemed where pay_tokens.token = any (array[redeemed.token])
   ),
   requests_answered as (
     update requests
     set transaction_id = redeemed.transaction_id, refusal = redeemed.refusal
     from redeemed
-    where (requests.caller_id, requests.client_tx_id) = (redeemed.member_id, redeemed.client_tx_id)
+    where requests.caller_id = any (array[redeemed.member_id])
+      and requests.client_tx_id = any (array[redeemed.client_tx_id])
   )
   select array_agg(member_id), array_agg(token) into v_member_ids, v_live_tokens from redeemed;
   perform announce_all('paytoken.used', v_member_ids, v_live_tokens);

@@ -3,7 +3,7 @@ create or replace function store_key_hash(p_key text) returns bytea language sql
 $$;
 
 create or replace function live_store_key(p_key text) returns setof store_keys language sql stable as $$
-  select * from store_keys where key_hash = store_key_hash(p_key) and revoked_at is null
+  select * from store_keys where key_hash = store_key_hash(p_key) and revoked_at is null limit 1
 $$;
 
 -- Gives the key, this once: only its hash is kept.

@@ -27,9 +27,9 @@ begin
                then limit_exceeded('recipient_balance', limits.max_balance_yen(), null)
            end as refusal
     from unnest(p_requests) request
-    left join wallets sender on sender.member_id = request.caller_id
-    left join wallets recipient on recipient.member_id = request.other_member_id
-    left join members member on member.id = request.other_member_id,
+    left join wallet_row(request.caller_id) sender on true
+    left join wallet_row(request.other_member_id) recipient on true
+    left join member_row(request.other_member_id) member on true,
     lateral (
       select (body -> 'amount')::integer,
              case when sender.last_sent_on = v_today then sender.sent_that_day else 0 end
@@ -37,7 +37,7 @@ begin
   ),
   counted as (
     update wallets set last_sent_on = v_today, sent_that_day = sent_today + amount
-    from judged where member_id = sender_id and refusal is null
+    from judged where member_id = any (array[sender_id]) and refusal is null
   ),
   sent as (
     insert into transactions as transfer

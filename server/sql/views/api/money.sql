@@ -45,8 +45,11 @@ from transactions booked;
 create or replace view api.outcomes as
 select transaction.id as transaction_id,
        transaction."userId" as member_id,
-       json_build_object('transaction', transaction, 'wallet', wallet) as outcome
-from api.transactions transaction join api.wallets wallet using ("userId");
+       json_build_object(
+         'transaction', transaction,
+         'wallet', (select wallet from api.wallets wallet where "userId" = transaction."userId")
+       ) as outcome
+from api.transactions transaction;
 
 -- Nothing about the payer: not even the clientTxId, which the payer chose.
 create or replace view api.store_payments as
