@@ -12,7 +12,7 @@ export interface MemberEvents {
   'transaction.updated': (outcome: Outcome) => void;
   'kyc.updated': (me: Me) => void;
   'bank.updated': (me: Me) => void;
-  /** Frozen, unfrozen, a temporary PIN, or a new phone number or e-mail address. */
+  /** Frozen, unfrozen, or given a temporary PIN. */
   'account.updated': (me: Me) => void;
   'terms.updated': () => void;
 }

@@ -27,12 +27,15 @@ export const calendarDate = z.iso
   .date()
   .refine((date) => date >= '1900', 'Must not be before 1900');
 
-export const amount = z.int('Must be a whole number of yen').min(1).max(limits.maxAmountYen);
+export const amount = z
+  .int('Must be a whole number of yen')
+  .min(1, 'Must be at least 1 yen')
+  .max(limits.maxAmountYen, `Must be at most ${limits.maxAmountYen} yen`);
 export const quantity = z.int().min(1).max(limits.maxCouponQuantity);
 
 export const clientTxId = z
   .string()
-  .regex(/^\w[\w.:-]{0,99}$/, 'Must be 1 to 100 letters, digits or _ . : -, such as a UUID');
+  .regex(/^[\w-][\w.:-]{0,99}$/, 'Must be 1 to 100 letters, digits or _ . : -, such as a UUID');
 
 export const pin = digits(6);
 export const oneTimeCode = digits(6);
@@ -49,7 +52,7 @@ export const phone = z
   .overwrite((typed) =>
     bareNumber(typed)
       .replace(/[().]/g, '')
-      .replace(/^(\+810?|0)/, '+81'),
+      .replace(/^(\+?810?|0)/, '+81'),
   )
   .regex(/^\+81(?!800)[6-9]0\d{8}$/, 'Must be a Japanese mobile number');
 

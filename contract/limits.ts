@@ -31,6 +31,7 @@ export const limits = {
   lookUpsPerMember: 30,
   wrongTokensPerStore: 30,
   bankLinksPerMember: 10,
+  requestsPerInactiveMember: 200,
 } as const;
 
 /** How a client waits for a money call whose answer does not come. */

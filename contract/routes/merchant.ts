@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { store, storeTransaction } from '../entities';
 import * as field from '../fields';
+import { bareNumber } from '../typing';
 import { clientTxIdParams, page, pageQuery, type Route } from './route';
 
 const storeOutcome = z.object({ transaction: storeTransaction });
@@ -30,7 +31,8 @@ export const merchantRoutes = {
     summary: "Take a payment with a customer's pay code",
     body: z.object({
       clientTxId: field.clientTxId,
-      token: field.payToken,
+      // Whatever is not a live token is TOKEN_EXPIRED, however long it is.
+      token: field.text(100).overwrite(bareNumber).min(1),
       amount: field.amount,
     }),
     answer: storeOutcome,

@@ -67,7 +67,10 @@ export const moneyRoutes = {
     path: '/transfers',
     access: 'member',
     summary: 'Send money to another member',
-    body: amountBody.extend({ memberNo: field.memberNo, message: field.message.default('') }),
+    body: amountBody.extend({
+      memberNo: field.memberNo,
+      message: field.message.nullish().transform((message) => message ?? ''),
+    }),
     answer: outcome,
   },
   returnMoney: {

@@ -63,8 +63,8 @@ export const sandboxRoutes = {
     body: z.object({
       name: label,
       kanaName: label.nullish(),
-      category: label.optional(),
-      area: label.optional(),
+      category: field.text(100).trim().nullish(),
+      area: field.text(100).trim().nullish(),
       address: field.text(200).nullish(),
       acceptance: acceptance.optional(),
       storeCode: field.storeCode.optional(),

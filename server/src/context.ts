@@ -1,6 +1,7 @@
 import type { RegionConfig } from '#contract/routes/account';
 import type { Database } from './db/database';
 import type { SendMessage } from './gateways/messages';
+import type { RingTill } from './realtime/tillBell';
 import type { Callers } from './security/callers';
 import type { Keys } from './security/keys';
 import type { Tokens } from './security/tokens';
@@ -13,4 +14,5 @@ export interface Context {
   callers: Callers;
   config: RegionConfig;
   sendMessage: SendMessage;
+  ringTill: RingTill;
 }

@@ -20,4 +20,7 @@ export function found<Value>(value: Value | null | undefined): Value {
 }
 
 /** No answer for now: the HTTP layer says 503, and the client asks again. */
-export class Overloaded extends Error {}
+export class Unavailable extends Error {}
+
+/** The same, and too frequent to log. */
+export class Overloaded extends Unavailable {}

@@ -25,6 +25,7 @@ import { startWorker } from './jobs/worker';
 import { webRoot } from './paths';
 import { relayAnnouncements } from './realtime/announcements';
 import { serveSockets } from './realtime/sockets';
+import { createTillBell } from './realtime/tillBell';
 import { Callers } from './security/callers';
 import { loadKeys } from './security/keys';
 import { createTokens } from './security/tokens';
@@ -73,6 +74,7 @@ export async function startServer(
     callers: new Callers(db, tokens),
     config: regionConfigOf(settings, mode),
     sendMessage: surroundings.sendMessage(db),
+    ringTill: createTillBell(db),
   };
   await db.query(sql`update region set pay_token_prefix = ${settings.PAY_TOKEN_PREFIX}`);
 

@@ -117,6 +117,8 @@ describe('an identity', () => {
     expect(await isFlagged('モリ ミドリ', '1960-01-01')).toBe(false);
     expect(await isFlagged('モリ ミドリ', '1960-01-02')).toBe(false);
     expect(await isFlagged('もりみどり', '1960-01-01')).toBe(true);
+    expect(await isFlagged('モリ キョウコ', '1960-01-01')).toBe(false);
+    expect(await isFlagged('モリ・キヨウコ', '1960-01-01')).toBe(true);
   });
 });
 

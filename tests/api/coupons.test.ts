@@ -90,6 +90,17 @@ describe('buying', () => {
     for (const column of ['price', 'face_value'])
       await expect(change(column)).rejects.toThrow(/fixed/);
   });
+
+  test('a sold offer keeps a store, and cannot be extended once its value has expired', async () => {
+    const offer = await offerEndingIn(10);
+    const set = (change: string) =>
+      sandbox.sql(`update coupon_offers set ${change} where id = $1`, [offer.id]);
+    await holder(0, offer);
+    await expect(set(`store_ids = '{}'`)).rejects.toThrow('at least one store');
+    await set('use_end = use_end + 1');
+    await sandbox.advanceClock(13 * 86_400);
+    await expect(set('use_end = use_end + 60')).rejects.toThrow('has passed');
+  });
 });
 
 describe('spending', () => {

@@ -84,6 +84,13 @@ test('the review, the bank link, freezing and new terms each reach the member', 
   await phone.next('terms.updated');
 });
 
+test('a stray notification from the console is ignored', async () => {
+  const member = await sandbox.member();
+  const phone = await phoneOf(member);
+  await sandbox.sql(`notify announcements; notify announcements, '{}'`);
+  expect(await unreadAfterAll(member, phone)).toEqual([]);
+});
+
 test("a till hears of its own payments and refunds, and nobody hears another's", async () => {
   const [shop, rival] = [await sandbox.store(), await sandbox.store()];
   const [payer, stranger] = await sandbox.members(2, 1_000);

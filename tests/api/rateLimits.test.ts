@@ -148,3 +148,22 @@ test('a member can try only so many bank accounts', async () => {
   const links = times(limits.bankLinksPerMember + 5, (turn) => link(via(turn, member)));
   expect(await tally(links)).toEqual({ ok: limits.bankLinksPerMember, RATE_LIMITED: 5 });
 });
+
+test('one IPv6 subscriber is one caller, whichever of its addresses it uses', async () => {
+  await accepted(sendCode(other, newPhone(), from('2001:db8:0:1::1')));
+  await sandbox.sql(
+    `update rate_limits set used = $1 where subject like 'codes from %' and resets_at > now()`,
+    [limits.codesPerCaller],
+  );
+  expect(await verdict(sendCode(other, newPhone(), from('2001:db8:0:1::2')))).toBe('RATE_LIMITED');
+  expect(await verdict(sendCode(other, newPhone(), from('2001:db8:0:2::1')))).toBe('ok');
+});
+
+test('an account that is not verified can leave only so many requests on record', async () => {
+  const [newcomer, shop] = [await signUp(sandbox, 'profile'), await sandbox.store()];
+  const tries = times(limits.requestsPerInactiveMember + 5, () => pay(newcomer, shop, 1));
+  expect(await tally(tries)).toEqual({
+    'NOT_ACTIVE:profile': limits.requestsPerInactiveMember,
+    RATE_LIMITED: 5,
+  });
+});

@@ -153,6 +153,16 @@ describe('live mode, step by step', () => {
     expect([user.email, mail.inbox[0].to]).toEqual(['taro@example.jp', 'taro@example.jp']);
   });
 
+  test('an address that the mail server refuses is named as wrong, and is not logged', async () => {
+    const body = { email: 'nobody@example.jp' };
+    const reply = await new Api(server.url).send(accountRoutes.requestCode, { body });
+    expect(reply.body).toMatchObject({
+      code: 'INVALID_REQUEST',
+      fields: { email: expect.any(String) },
+    });
+    expect(server.output()).not.toContain(body.email);
+  });
+
   test('no sandbox route exists', async () => {
     const pages = ['/', '/app', '/sandbox/gateway'].map((path) => ({ method: 'GET', path }));
     for (const { method, path } of [...Object.values(sandboxRoutes), ...pages]) {

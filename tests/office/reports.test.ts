@@ -90,7 +90,14 @@ test("the console's totals agree with what happened", async () => {
   ]);
   // The town's sold-out offer is the ¥30,000 of coupons.
   expect(await office.sql('select * from ops.outstanding_balances')).toEqual([
-    { wallets: 6_500, returns_under_way: 0, coupons: 30_000, owed_to_stores: 2_000, total: 38_500 },
+    {
+      wallets: 6_500,
+      returns_under_way: 0,
+      coupons: 30_000,
+      owed_to_stores: 2_000,
+      owed_by_stores: 0,
+      total: 38_500,
+    },
   ]);
 });
 

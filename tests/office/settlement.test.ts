@@ -161,6 +161,8 @@ test('a payout that the bank sent back is paid again, once', async () => {
   });
   await office.sql(sendBack);
   await expect(office.sql(sendBack)).rejects.toThrow('booked as returned');
+  await settle('--date', day, '--pay-date', '2999-01-01');
+  expect(paidOn(day)).toEqual([]);
 
   const account = await openAccount(store);
   expect(paidOn((await settleDay()).day, account)).toEqual([800]);

@@ -21,6 +21,7 @@ declare
     least(v_now, (p_offer ->> 'saleEnd')::timestamptz - interval '1 day')
   );
   v_end timestamptz := coalesce((p_offer ->> 'saleEnd')::timestamptz, greatest(v_start, v_now) + interval '30 days');
+  v_use_end date := coalesce((p_offer ->> 'useEnd')::date, japan_day(v_end) + 30);
   v_offer coupon_offers;
 begin
   insert into coupon_offers
@@ -30,9 +31,10 @@ begin
     coalesce(p_offer ->> 'title', 'テスト商品券'),
     (p_offer -> 'faceValue')::integer,
     (p_offer -> 'price')::integer,
-    v_start,
-    v_end,
-    coalesce((p_offer ->> 'useEnd')::date, japan_day(v_end) + 30),
+    -- On sale for now, whatever its dates are to be.
+    v_now,
+    v_now + interval '1 day',
+    greatest(v_use_end, japan_day(v_now)),
     coalesce((p_offer -> 'stockTotal')::integer, 1000),
     coalesce((p_offer -> 'perUserLimit')::integer, 5),
     array(select jsonb_array_elements_text(p_offer -> 'storeIds')::uuid)
@@ -46,6 +48,7 @@ begin
       jsonb_build_object('offerId', v_offer.id, 'quantity', 1)
     );
   end loop;
+  update coupon_offers set (sale_start, sale_end, use_end) = (v_start, v_end, v_use_end) where id = v_offer.id;
   return offer_json(v_offer.id, null, false, v_now);
 end $$;
 

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { Overloaded } from '../refusal';
+import { Unavailable } from '../refusal';
 
 /** Connection, rollback, resource, lock and shutdown errors. */
 const passingSqlStates = /^(08|40|53|55|57)/;
@@ -10,5 +10,5 @@ const connectionTrouble =
 export function isPassing(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return passingSqlStates.test(error.code ?? '');
   const { code, message } = error as NodeJS.ErrnoException;
-  return error instanceof Overloaded || connectionTrouble.test(`${code} ${message}`);
+  return error instanceof Unavailable || connectionTrouble.test(`${code} ${message}`);
 }

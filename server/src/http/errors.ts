@@ -3,15 +3,11 @@ import { refusals, type RecordedRefusal } from '#contract/errors';
 import { isPassing } from '../db/passingErrors';
 import { Overloaded, Refused } from '../refusal';
 
-export function sendRefusal(
-  reply: FastifyReply,
-  refusal: RecordedRefusal,
-  status: number = refusals[refusal.code].status,
-): void {
+export function sendRefusal(reply: FastifyReply, refusal: RecordedRefusal): void {
   if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
   const fields = Object.entries(refusal.fields ?? {}).map(([name, why]) => `${name}: ${why}`);
   const message = fields.length > 0 ? fields.join('; ') : refusals[refusal.code].message;
-  reply.code(status).send({ ...refusal, message });
+  reply.code(refusals[refusal.code].status).send({ ...refusal, message });
 }
 
 export function handleError(
@@ -23,7 +19,7 @@ export function handleError(
 
   if (error.statusCode === 413) {
     const fields = { body: 'Is too large' };
-    return sendRefusal(reply, { code: 'INVALID_REQUEST', reason: 'too_large', fields }, 413);
+    return sendRefusal(reply, { code: 'INVALID_REQUEST', reason: 'too_large', fields });
   }
   if (error.statusCode && error.statusCode < 500) {
     return sendRefusal(reply, { code: 'INVALID_REQUEST', fields: { request: error.message } });

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import pickBy from 'lodash/pickBy.js';
 import type { Route, RouteAnswer, RouteInput } from '#contract/routes/route';
 import type { Context } from '../context';
 import { wellFormedStoreKey, type KeyHolder } from '../security/callers';
@@ -78,7 +79,8 @@ export class Router {
           request,
           file,
           params: route.params && parseInput(route.params, request.params),
-          query: route.query && parseInput(route.query, request.query),
+          // An empty parameter is one that was not given.
+          query: route.query && parseInput(route.query, pickBy(request.query as object)),
           body: route.body && parseInput(route.body, body),
         } as never);
       if (!route.file) return answer(request.body);

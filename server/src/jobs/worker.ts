@@ -8,10 +8,10 @@ import { pendingInstruction, pendingLink } from '../features/bank/requests';
 import type { BankGateway } from '../gateways/bankGateway';
 import { expireCoupons } from './expireCoupons';
 
-// The close is hourly, and so also at midnight in Japan, to catch wallets that were locked before.
+// Coupons expire at midnight in Japan. The later hours catch wallets that were locked then.
 const crontab = `
   * * * * * chase_bank ?max=1
-  0 * * * * close_day ?max=3&fill=1h
+  0 * * * * clean_up ?max=3&fill=1h
 `;
 
 /** Runs the durable jobs. Every server process has a worker, and any can take any job. */
@@ -55,7 +55,7 @@ export async function startWorker(
       send_instruction: askBank(pendingInstruction),
       send_link: askBank(pendingLink),
       chase_bank: () => db.call('chase_bank'),
-      async close_day() {
+      async clean_up() {
         await expireCoupons(db);
         await db.call('forget_expired');
       },

@@ -49,8 +49,7 @@ export function relayAnnouncements(
     }
   }
 
-  function onMessage(payload: string): void {
-    const { event, recipients, refs } = JSON.parse(payload) as Announcement;
+  function relay({ event, recipients, refs }: Announcement): void {
     if (event === 'terms.updated') return void sockets.emit(event);
 
     recipients.forEach((recipient, index) => {
@@ -60,6 +59,15 @@ export function relayAnnouncements(
         dropConnections(sockets, recipient);
       });
     });
+  }
+
+  function onMessage(payload: string): void {
+    try {
+      relay(JSON.parse(payload) as Announcement);
+    } catch {
+      // Any database login can NOTIFY.
+      log.warn('a notification that is not an announcement was ignored');
+    }
   }
 
   return listen('announcements', { onMessage, onGap: () => dropConnections(sockets) });

@@ -26,6 +26,8 @@ export async function startMailServer() {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('nobody@') ? new Error(`No mailbox for ${address}`) : undefined),
     async onData(stream, { envelope }, done) {
       const [headers, body] = (await text(stream)).split('\r\n\r\n');
       const decoded = /encoding: base64/i.test(headers) ? Buffer.from(body, 'base64') : body;

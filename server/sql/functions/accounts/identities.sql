@@ -30,12 +30,17 @@ begin
   perform update_onboarding_state(p_member_id);
 end $$;
 
+-- A bank takes キョウコ and キヨウコ for one name, so a second account must not hide behind that.
+create or replace function spoken_name(p_kana_name text) returns text language sql immutable as $$
+  select translate(p_kana_name, 'ァィゥェォッャュョヮヵヶヰヱヲヂヅー・ ', 'アイウエオツヤユヨワカケイエオジズ')
+$$;
+
 -- Other accounts, deleted ones too, with the same kana name and birth date.
 create or replace function namesakes_of(p_identity identities) returns setof identities
 language sql stable as $$
   select * from identities
   where birth_date = p_identity.birth_date
-    and replace(kana_name, ' ', '') = replace(p_identity.kana_name, ' ', '')
+    and spoken_name(kana_name) = spoken_name(p_identity.kana_name)
     and member_id <> p_identity.member_id
 $$;
 

@@ -1,5 +1,5 @@
 -- A wallet's lock guards all of its member's money: balances, coupons, tokens and request ids.
--- Whoever waits for one holds no other, and whoever takes several never waits, so none deadlock.
+-- A batch never waits for one, so batches cannot deadlock.
 
 create or replace function lock_wallet(p_member_id uuid) returns wallets language plpgsql as $$
 declare

@@ -33,7 +33,7 @@ declare
   v_email text := lower(trim(normalize(p_typed, nfkc)));
   v_phone text := regexp_replace(bare_number(p_typed), '^(\+810?|0)', '+81');
 begin
-  if v_email ~ '^[a-z0-9_''+.-]+@([a-z0-9-]+\.)+[a-z]{2,}$' then
+  if v_email ~ '^([a-z0-9_''+-]+\.)*[a-z0-9_''+-]*[a-z0-9_+-]@([a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$' then
     return v_email;
   elsif v_phone ~ '^\+81(?!800)[6-9]0[0-9]{8}$' then
     return v_phone;

@@ -9,7 +9,6 @@ declare
   v_decisions decision[];
   v_moves ledger_move[];
   v_with_coupons transactions[];
-  v_store_ids uuid[];
 begin
   with priced as materialized (
     select ordered.*, wallet, store.active,
@@ -46,14 +45,12 @@ begin
   )
   select array(select case when refusal is null then accepted(id) else refused(refusal) end from judged),
          array(select unnest(cash_moves(payment, 'store', (payment).store_id)) from paid),
-         array(select payment from paid where (payment).coupon_amount > 0),
-         array(select distinct (payment).store_id from paid)
-  into v_decisions, v_moves, v_with_coupons, v_store_ids;
+         array(select payment from paid where (payment).coupon_amount > 0)
+  into v_decisions, v_moves, v_with_coupons;
 
   if v_with_coupons <> '{}' then
     v_moves := v_moves || draw_coupons(v_with_coupons, p_now);
   end if;
   perform post_entries(v_moves, p_now);
-  perform announce_all('payments.updated', v_store_ids);
   return v_decisions;
 end $$;

@@ -34,6 +34,5 @@ begin
   perform post_entries(reversed_moves(cash_moves(v_payment, 'store', p_store_id) || v_coupon_moves), p_now);
   perform expire_coupons_of(array[p_payer_id], p_now);
   perform announce('transaction.updated', p_payer_id, p_payment_id::text);
-  perform announce('payments.updated', p_store_id);
   return accepted(p_payment_id);
 end $$;

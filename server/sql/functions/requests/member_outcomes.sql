@@ -32,6 +32,8 @@ returns json language plpgsql as $$
 begin
   perform lock_wallet(p_member_id);
   if member_outcome(p_member_id, p_client_tx_id) is null then
+    perform refuse(count_inactive_request(id))
+    from member_row(p_member_id) member where inactive_refusal(member) is not null;
     perform abandon_request(p_member_id, p_client_tx_id);
   end if;
   return member_outcome(p_member_id, p_client_tx_id);

@@ -45,6 +45,7 @@ from transactions booked;
 create or replace view api.outcomes as
 select transaction.id as transaction_id,
        transaction."userId" as member_id,
+       transaction."storeId" as store_id,
        json_build_object(
          'transaction', transaction,
          'wallet', (select wallet from api.wallets wallet where "userId" = transaction."userId")

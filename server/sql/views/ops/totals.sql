@@ -37,7 +37,8 @@ from (
          (select coalesce(sum(amount), 0) from bank_instructions where status = 'pending' and direction = 'credit')
            as returns_under_way,
          (select coalesce(sum(remaining_value), 0) from held_coupons) as coupons,
-         (select coalesce(sum(owed), 0) from ops.store_balances where owed > 0) as owed_to_stores
+         (select coalesce(sum(owed), 0) from ops.store_balances where owed > 0) as owed_to_stores,
+         (select coalesce(-sum(owed), 0) from ops.store_balances where owed < 0) as owed_by_stores
 ) owing;
 
 create or replace view ops.coupon_results as

@@ -43,7 +43,7 @@ async function settleDay({ date, payDate, out }: Options): Promise<void> {
 
 function describe({ lines, payDate, payoutFile, statementFolder }: SettlementFiles): string[] {
   if (lines.length === 0) return ['No store had sales, refunds or money owed.'];
-  const paid = lines.filter((line) => line.paid > 0);
+  const paid = lines.filter((line) => line.payee);
   const unpaid = lines.flatMap(({ storeName, storeCode, carriedForward, withheldBecause }) => {
     const store = `${storeName} (${storeCode})`;
     if (withheldBecause) {

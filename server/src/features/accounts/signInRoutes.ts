@@ -1,4 +1,6 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import ipaddr from 'ipaddr.js';
 import type { User } from '#contract/entities';
 import type { RecordedRefusal } from '#contract/errors';
 import { accountRoutes } from '#contract/routes/account';
@@ -9,6 +11,15 @@ import { codeMessage, signInNotice } from './messageTexts';
 import { checkPin } from './pins';
 
 export const sixRandomDigits = (): string => String(randomInt(1_000_000)).padStart(6, '0');
+
+/** A slow provider must not cost the member a sign-in whose code is already spent. */
+const noticeWaitMs = 2_000;
+
+/** One IPv6 subscriber has a whole /64 to call from. */
+function networkOf(ip: string): string {
+  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : undefined;
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : String(address);
+}
 
 export function addSignInRoutes(router: Router, context: Context): void {
   const { db, keys, tokens, config, sendMessage } = context;
@@ -27,7 +38,7 @@ export function addSignInRoutes(router: Router, context: Context): void {
       'create_challenge',
       challengeId,
       address,
-      request.ip,
+      networkOf(request.ip),
       digestOf(challengeId, code),
     );
     await sendMessage(codeMessage(address, code, body.language, config));
@@ -51,9 +62,10 @@ export function addSignInRoutes(router: Router, context: Context): void {
     );
 
     const addresses = isNew ? [] : [user.phone, user.email].filter((address) => address !== null);
-    await Promise.all(addresses.map((to) => sendMessage(signInNotice(to, config)))).catch(
+    const notices = Promise.all(addresses.map((to) => sendMessage(signInNotice(to, config)))).catch(
       (error: unknown) => request.log.error({ err: error, memberId: user.id }, 'notice not sent'),
     );
+    await Promise.race([notices, setTimeout(noticeWaitMs)]);
     return { ...tokens.issue({ memberId: user.id, signInId, generation: 0 }), user };
   });
 

@@ -10,9 +10,11 @@ import { storeRequests } from '../money/requestQueue';
 
 type StoreDay = Omit<RouteAnswer<typeof merchantRoutes.payments>, 'nextCursor'>;
 
-export function addMerchantRoutes(router: Router, { db }: Context): void {
-  router.onMoney(merchantRoutes.redeem, storeRequests(db, 'redemption'));
-  router.onMoney(merchantRoutes.refund, storeRequests(db, 'refund'));
+export function addMerchantRoutes(router: Router, context: Context): void {
+  const { db } = context;
+
+  router.onMoney(merchantRoutes.redeem, storeRequests(context, 'redemption'));
+  router.onMoney(merchantRoutes.refund, storeRequests(context, 'refund'));
 
   router.on(merchantRoutes.request, async ({ caller, params }) =>
     found(await db.call<StoreOutcome | null>('store_outcome', caller.storeId, params.clientTxId)),

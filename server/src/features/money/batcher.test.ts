@@ -37,8 +37,9 @@ const failingOn = (bad: string, error: Error) => (items: string[]) => {
 test('what comes together leaves together, with no delay, and each gets its own answer', async () => {
   const { batches, submit, answers } = batcherThat();
   submit('a', 'b', 'c');
-  await vi.advanceTimersByTimeAsync(batchMs);
+  await vi.advanceTimersByTimeAsync(0);
   expect(batches).toEqual([['a', 'b', 'c']]);
+  await vi.runAllTimersAsync();
   expect(answers()).toEqual({ a: 'a done', b: 'b done', c: 'c done' });
 });
 

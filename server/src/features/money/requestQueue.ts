@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { RecordedRefusal } from '#contract/errors';
-import type { Database } from '../../db/database';
+import type { Context } from '../../context';
 import { Refused } from '../../refusal';
 import type { SignedIn } from '../../security/tokens';
 import { Batcher } from './batcher';
@@ -13,6 +13,7 @@ interface RequestResult {
   busy: boolean;
   refusal: RecordedRefusal | null;
   answer: string;
+  storeId: string | null;
 }
 
 type MoneyHandler<Caller> = (call: {
@@ -21,24 +22,26 @@ type MoneyHandler<Caller> = (call: {
 }) => Promise<string>;
 
 function requestQueue(
-  db: Database,
+  { db, ringTill }: Context,
   runner: 'run_member_requests' | 'run_store_requests',
   kind: MemberRequestKind | StoreRequestKind,
 ): (key: string, request: object) => Promise<string> {
   const batcher = new Batcher((requests: object[]) =>
     db.query(sql<RequestResult>`
-      select busy, refusal, answer::text from ${sql.ref(runner)}(${kind}, ${JSON.stringify(requests)})
+      select busy, refusal, answer::text, store_id as "storeId"
+      from ${sql.ref(runner)}(${kind}, ${JSON.stringify(requests)})
     `),
   );
   return async (key, request) => {
-    const { refusal, answer } = await batcher.submit(key, request);
+    const { refusal, answer, storeId } = await batcher.submit(key, request);
     if (refusal) throw new Refused(refusal);
+    if (storeId) ringTill(storeId);
     return answer;
   };
 }
 
-export function memberRequests(db: Database, kind: MemberRequestKind): MoneyHandler<SignedIn> {
-  const submit = requestQueue(db, 'run_member_requests', kind);
+export function memberRequests(context: Context, kind: MemberRequestKind): MoneyHandler<SignedIn> {
+  const submit = requestQueue(context, 'run_member_requests', kind);
   return ({ caller, body: { clientTxId, ...body } }) =>
     submit(caller.memberId, {
       member_id: caller.memberId,
@@ -48,8 +51,8 @@ export function memberRequests(db: Database, kind: MemberRequestKind): MoneyHand
     });
 }
 
-export function storeRequests(db: Database, kind: StoreRequestKind): MoneyHandler<string> {
-  const submit = requestQueue(db, 'run_store_requests', kind);
+export function storeRequests(context: Context, kind: StoreRequestKind): MoneyHandler<string> {
+  const submit = requestQueue(context, 'run_store_requests', kind);
   return ({ caller: key, body: { clientTxId, ...body } }) =>
     submit(key + clientTxId, { key, client_tx_id: clientTxId, body });
 }

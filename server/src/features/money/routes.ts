@@ -7,13 +7,15 @@ import { found } from '../../refusal';
 import { lookUpRecipient, resolveCode } from './codes';
 import { memberRequests } from './requestQueue';
 
-export function addMoneyRoutes(router: Router, { db }: Context): void {
-  router.onMoney(moneyRoutes.charge, memberRequests(db, 'charge'));
-  router.onMoney(moneyRoutes.pay, memberRequests(db, 'payment'));
-  router.onMoney(moneyRoutes.transfer, memberRequests(db, 'transfer'));
-  router.onMoney(moneyRoutes.returnMoney, memberRequests(db, 'return'));
-  router.onMoney(moneyRoutes.buyCoupons, memberRequests(db, 'coupon_purchase'));
-  router.onMoney(moneyRoutes.issuePayToken, memberRequests(db, 'pay_token'));
+export function addMoneyRoutes(router: Router, context: Context): void {
+  const { db } = context;
+
+  router.onMoney(moneyRoutes.charge, memberRequests(context, 'charge'));
+  router.onMoney(moneyRoutes.pay, memberRequests(context, 'payment'));
+  router.onMoney(moneyRoutes.transfer, memberRequests(context, 'transfer'));
+  router.onMoney(moneyRoutes.returnMoney, memberRequests(context, 'return'));
+  router.onMoney(moneyRoutes.buyCoupons, memberRequests(context, 'coupon_purchase'));
+  router.onMoney(moneyRoutes.issuePayToken, memberRequests(context, 'pay_token'));
 
   router.on(moneyRoutes.transaction, async ({ caller, params }) =>
     found(await db.call<Outcome | null>('member_outcome', caller.memberId, params.clientTxId)),

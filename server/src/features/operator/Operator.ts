@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import QueryStream from 'pg-query-stream';
 
-type Mode = 'write' | 'rehearse' | 'snapshot';
+type Intent = 'write' | 'rehearse' | 'snapshot';
 
 /** A person at the back office. All that they run has the operator role's rights, and their name. */
 export class Operator {
@@ -14,16 +14,16 @@ export class Operator {
    * A rehearsal is rolled back; a snapshot only reads, and sees one moment throughout.
    * The settings are local because every connection to the embedded database shares one session.
    */
-  async transaction<Result>(mode: Mode, work: () => Promise<Result>): Promise<Result> {
+  async transaction<Result>(intent: Intent, work: () => Promise<Result>): Promise<Result> {
     try {
       await this.client.query(`
-        begin isolation level ${mode === 'snapshot' ? 'repeatable read read only' : 'read committed'};
+        begin isolation level ${intent === 'snapshot' ? 'repeatable read read only' : 'read committed'};
         set local role qrpay_operator;
         set local search_path = ops, public;
         set local time zone 9;
         set local qrpay.operator = ${this.client.escapeLiteral(this.name)}`);
       const result = await work();
-      await this.client.query(mode === 'write' ? 'commit' : 'rollback');
+      await this.client.query(intent === 'write' ? 'commit' : 'rollback');
       return result;
     } catch (error) {
       // If the connection is gone, so is the transaction, and the first error says why.

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { excelCsv, writeWhole } from '../../formats/outputFiles';
 import { writeZengin, type ZenginAccount } from '../../formats/zengin';
@@ -8,6 +9,7 @@ import { entryRow, summaryRows, type Period, type StatementEntry, type Totals } 
 interface SettlementLine extends Totals {
   storeId: string;
   fileName: string;
+  /** Null too once the bank has sent the payout back, since a later settlement pays that again. */
   payee: ZenginAccount | null;
   withheldBecause: string | null;
 }
@@ -20,7 +22,7 @@ export interface SettlementFiles {
   payoutFile?: string;
 }
 
-/** Writes a closed settlement's files from its record, so they come out the same every time. */
+/** Writes a closed settlement's files from its record, so that it can be done again. */
 export function writeSettlementFiles(
   operator: Operator,
   day: string,
@@ -40,9 +42,12 @@ export function writeSettlementFiles(
     const transfers = lines.flatMap(({ payee, paid, storeCode }) =>
       payee ? { payee, amountYen: paid, reference: referenceOf(storeCode) } : [],
     );
-    if (!payer || transfers.length === 0) return { payDate, lines, statementFolder };
-
     const payoutFile = path.join(folder, day, `zengin-${day}.txt`);
+    if (!payer || transfers.length === 0) {
+      await rm(payoutFile, { force: true });
+      return { payDate, lines, statementFolder };
+    }
+
     const { clientCode } = payer;
     await writeWhole(payoutFile, [writeZengin({ clientCode, payer, payDate, transfers })]);
     return { payDate, lines, statementFolder, payoutFile };
@@ -61,7 +66,7 @@ async function readLines(operator: Operator, day: string): Promise<SettlementLin
        'fileName', store_code_key(store_code) || '-' || day || '.csv',
        'broughtForward', brought_forward, 'sales', sales, 'refunds', refunds, 'returned', returned,
        'paid', paid, 'carriedForward', carried_forward,
-       'payee', payee, 'withheldBecause', withheld_because
+       'payee', case when returned_at is null then payee end, 'withheldBecause', withheld_because
      ) as line
      from ops.settlement_lines where day = $1 order by store_id`,
     [day],

@@ -1,0 +1,25 @@
+import throttle from 'lodash/throttle.js';
+import type { Database } from '../db/database';
+
+const ringEveryMs = 100;
+
+export type RingTill = (storeId: string) => void;
+
+/**
+ * Tells a store's tills, on any process, to read their day again. It rings after commit, at once
+ * when idle and for many stores together when busy: a notification inside each batch makes commits
+ * take turns, which cost a seventh of all payments. A till also re-reads by itself now and then,
+ * so a ring that is lost to a crash only delays it.
+ */
+export function createTillBell(db: Database): RingTill {
+  const waiting = new Set<string>();
+  const ring = throttle(() => {
+    db.call('announce_all', 'payments.updated', [...waiting]).catch(() => undefined);
+    waiting.clear();
+  }, ringEveryMs);
+
+  return (storeId) => {
+    waiting.add(storeId);
+    ring();
+  };
+}
