@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from './accessibility';
@@ -36,7 +36,6 @@ export function Sheet({
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      avoidKeyboard
       backdropOpacity={0.55}
       // Zero would mean the library's default.
       animationInTiming={isStill ? 1 : 200}
@@ -45,47 +44,51 @@ export function Sheet({
       backdropTransitionOutTiming={1}
       style={styles.modal}
     >
-      <View
-        style={[
-          styles.sheet,
-          {
-            backgroundColor: colors.ground,
-            borderColor: colors.line,
-            marginTop: insets.top + space.l,
-            paddingBottom: Math.max(insets.bottom, space.l),
-          },
-        ]}
-      >
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" maxScale={1.3} style={styles.title}>
-            {title}
-          </Text>
-          <Touchable label={closeLabel} onPress={onClose} style={styles.close}>
-            <Icon name="close" size={22} />
-            <Text color="brand" bold maxScale={1.15}>
-              {closeLabel}
-            </Text>
-          </Touchable>
-        </View>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+      {/* The library's avoidKeyboard leaves Android to resize, which edge to edge it does not. */}
+      <KeyboardAvoidingView testID="sheet" behavior="padding" style={styles.frame}>
+        <View
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colors.ground,
+              borderColor: colors.line,
+              marginTop: insets.top + space.l,
+              paddingBottom: Math.max(insets.bottom, space.l),
+            },
+          ]}
         >
-          {children}
-        </ScrollView>
-        {footer !== undefined && (
-          <View style={styles.footer}>
-            <TapGuard>{footer}</TapGuard>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" maxScale={1.3} style={styles.title}>
+              {title}
+            </Text>
+            <Touchable label={closeLabel} onPress={onClose} style={styles.close}>
+              <Icon name="close" size={22} />
+              <Text color="brand" bold maxScale={1.15}>
+                {closeLabel}
+              </Text>
+            </Touchable>
           </View>
-        )}
-      </View>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer !== undefined && (
+            <View style={styles.footer}>
+              <TapGuard>{footer}</TapGuard>
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     width: '100%',
     maxWidth: maxContentWidth,

@@ -23,16 +23,19 @@ export function Ticket({ face, stub, isSpent = false }: Props): ReactElement {
       <View style={[styles.half, styles.face, edge, paper]}>{face}</View>
       <View aria-hidden style={styles.perforation}>
         {hole}
-        <Svg height={2} style={styles.dashes}>
-          <Line
-            x2="100%"
-            y1={1}
-            y2={1}
-            stroke={colors.line}
-            strokeWidth={2}
-            strokeDasharray="6 5"
-          />
-        </Svg>
+        <View style={styles.dashes}>
+          {/* On a phone, an Svg takes its height only together with a width. */}
+          <Svg width="100%" height={2}>
+            <Line
+              x2="100%"
+              y1={1}
+              y2={1}
+              stroke={colors.line}
+              strokeWidth={2}
+              strokeDasharray="6 5"
+            />
+          </Svg>
+        </View>
         {hole}
       </View>
       <View style={[styles.half, styles.stub, edge, { backgroundColor: colors.card }]}>{stub}</View>

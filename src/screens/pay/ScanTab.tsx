@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import * as field from '#contract/fields';
 import { Button } from '../../components/Button';
@@ -15,6 +16,8 @@ import { useField } from '../parts/useField';
 import { useStack } from '../routes';
 
 const typedStoreCode = z.string().trim().pipe(field.storeCode);
+// Most codes are digits, but a store may have letters in its own. Android's default would be kana.
+const digitsAndLetters = Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
 export const ScanTab = observer(function ScanTab({ tabs }: { tabs: ReactElement }) {
   const { general, pay } = useTexts();
@@ -61,8 +64,7 @@ export const ScanTab = observer(function ScanTab({ tabs }: { tabs: ReactElement 
       <TextField
         label={pay.scan.label}
         hint={pay.scan.hint}
-        // Most codes are digits, but a store may have letters in its own.
-        keyboardType="numbers-and-punctuation"
+        keyboardType={digitsAndLetters}
         autoCapitalize="none"
         autoComplete="off"
         onSubmit={send}
