@@ -64,7 +64,7 @@ export const coupons = bilingual({
     stock: (count) => `残り${count}口`,
     usableThrough: (date) => `${date}まで使えます`,
     endsIn: (daysLeft) => (daysLeft === 0 ? '本日まで' : `期限間近・あと${daysLeft + 1}日`),
-    remaining: (faceValue) => `残り（${yen(faceValue)} のうち）`,
+    remaining: (faceValue) => `${yen(faceValue)} 分のうちの残額`,
     usedUp: '使用済み',
     noOffers: {
       title: '販売中のクーポンはありません',

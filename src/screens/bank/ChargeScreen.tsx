@@ -6,15 +6,13 @@ import { formatYen } from '../../utils/yen';
 import { AmountEntry, useAmount } from '../parts/AmountEntry';
 import { MoneyButton } from '../parts/MoneyButton';
 import { Page } from '../parts/Page';
-import { Party, useAccountNames } from '../parts/Party';
-import { Presets } from './Presets';
+import { WithBankAccount } from './WithBankAccount';
 
 const presets = [1_000, 3_000, 5_000, 10_000].map((yen) => ({ yen, label: formatYen(yen) }));
 
 export const ChargeScreen = observer(function ChargeScreen() {
   const { charge } = useTexts().money;
-  const { wallet, bankAccount } = useMemberModules().member.me;
-  const account = useAccountNames(bankAccount);
+  const { wallet } = useMemberModules().member.me;
   const amount = useAmount();
   const order = amount.yen === null ? null : { amount: amount.yen };
   const most = Math.min(limits.maxChargeYen, wallet.headroom);
@@ -23,10 +21,13 @@ export const ChargeScreen = observer(function ChargeScreen() {
       title={charge.title}
       footer={<MoneyButton label={charge.confirm} action="charge" order={order} />}
     >
-      {account && <Party icon="bank-outline" label={charge.from} name={account.brief} />}
-      <AmountEntry amount={amount} hint={charge.hint(wallet.balanceTotal, most)}>
-        <Presets presets={presets} amount={amount} />
-      </AmountEntry>
+      <WithBankAccount label={charge.from}>
+        <AmountEntry
+          amount={amount}
+          hint={charge.hint(wallet.balanceTotal, most)}
+          presets={presets}
+        />
+      </WithBankAccount>
     </Page>
   );
 });

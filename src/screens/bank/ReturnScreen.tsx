@@ -4,28 +4,24 @@ import { useMemberModules } from '../../modules/wiring';
 import { AmountEntry, useAmount } from '../parts/AmountEntry';
 import { MoneyButton } from '../parts/MoneyButton';
 import { Page } from '../parts/Page';
-import { Party, useAccountNames } from '../parts/Party';
-import { Presets } from './Presets';
+import { WithBankAccount } from './WithBankAccount';
 
 export const ReturnScreen = observer(function ReturnScreen() {
   const texts = useTexts().money.return;
-  const { wallet, bankAccount } = useMemberModules().member.me;
+  const { wallet } = useMemberModules().member.me;
   const { returnable } = wallet;
-  const account = useAccountNames(bankAccount);
   // The server's refusal would say "charge first", which is no advice for a return.
   const amount = useAmount({ yen: returnable, error: texts.tooMuch(returnable) });
   const order = amount.yen === null ? null : { amount: amount.yen };
+  const presets = returnable > 0 ? [{ yen: returnable, label: texts.all(returnable) }] : [];
   return (
     <Page
       title={texts.title}
       footer={<MoneyButton label={texts.confirm} action="returnMoney" order={order} />}
     >
-      {account && <Party icon="bank-outline" label={texts.to} name={account.brief} />}
-      <AmountEntry amount={amount} hint={texts.returnable(returnable)}>
-        {returnable > 0 && (
-          <Presets presets={[{ yen: returnable, label: texts.all }]} amount={amount} />
-        )}
-      </AmountEntry>
+      <WithBankAccount label={texts.to}>
+        <AmountEntry amount={amount} hint={texts.returnable(returnable)} presets={presets} />
+      </WithBankAccount>
     </Page>
   );
 });

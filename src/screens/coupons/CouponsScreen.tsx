@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Segmented } from '../../components/Choices';
 import { Status } from '../../components/Status';
 import { space } from '../../components/theme';
@@ -62,22 +62,28 @@ export function CouponsScreen({ route, navigation }: RouteProps<'Coupons'>): Rea
           list={coupons.held}
           header={tabs}
           empty={<Status icon="ticket-outline" tone="coupon" {...texts.noneHeld} />}
-          renderItem={({ item }) => (
-            <Touchable
-              label={[
-                item.title,
-                formatYen(item.remainingValue),
-                texts.usableThrough(formatDate(item.useEnd, language)),
-                texts.detail.stores,
-              ].join(', ')}
-              onPress={() =>
-                navigation.navigate('Stores', { offerId: item.offerId, offerTitle: item.title })
-              }
-              style={styles.item}
-            >
-              <HeldTicket coupon={item} />
-            </Touchable>
-          )}
+          renderItem={({ item }) =>
+            item.remainingValue === 0 ? (
+              <View accessible style={styles.item}>
+                <HeldTicket coupon={item} />
+              </View>
+            ) : (
+              <Touchable
+                label={[
+                  item.title,
+                  formatYen(item.remainingValue),
+                  texts.usableThrough(formatDate(item.useEnd, language)),
+                  texts.detail.stores,
+                ].join(', ')}
+                onPress={() =>
+                  navigation.navigate('Stores', { offerId: item.offerId, offerTitle: item.title })
+                }
+                style={styles.item}
+              >
+                <HeldTicket coupon={item} />
+              </Touchable>
+            )
+          }
         />
       )}
     </Page>

@@ -68,20 +68,23 @@ export function HeldTicket({ coupon }: { coupon: HeldCoupon }): ReactElement {
         </Face>
       }
       stub={
-        <>
-          {isUsedUp && <Badge tone="quiet" icon="check" label={coupons.usedUp} />}
-          {endsSoon(coupon) && (
-            <Badge
-              tone="danger"
-              icon="clock-alert-outline"
-              label={coupons.endsIn(coupon.daysLeft)}
-            />
-          )}
-          <Text>{coupons.usableThrough(formatDate(coupon.useEnd, language))}</Text>
-          <Text color="brand" bold>
-            {coupons.detail.stores} ›
-          </Text>
-        </>
+        isUsedUp ? (
+          <Badge tone="quiet" icon="check" label={coupons.usedUp} />
+        ) : (
+          <>
+            {endsSoon(coupon) && (
+              <Badge
+                tone="danger"
+                icon="clock-alert-outline"
+                label={coupons.endsIn(coupon.daysLeft)}
+              />
+            )}
+            <Text>{coupons.usableThrough(formatDate(coupon.useEnd, language))}</Text>
+            <Text color="brand" bold>
+              {coupons.detail.stores} ›
+            </Text>
+          </>
+        )
       }
     />
   );

@@ -5,13 +5,14 @@ import { readYen } from '#contract/typing';
 import { AmountInput } from '../../components/AmountInput';
 import { hideFlash } from '../../components/Flash';
 import { Keypad } from '../../components/Keypad';
+import { Presets, type Preset } from '../../components/Presets';
 import { Spacer } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme';
 import { useTexts } from '../../modules/texts';
 import { applyKey } from '../../utils/yen';
 
-export interface TypedAmount {
+interface TypedAmount {
   typed: string;
   /** Null unless what is typed is an amount that can be sent. */
   yen: number | null;
@@ -38,14 +39,23 @@ export function useAmount(ceiling?: { yen: number; error: string }): TypedAmount
 interface Props {
   amount: TypedAmount;
   hint: string;
-  /** Other things to choose or type. */
+  /** They stay next to the amount, so that it is seen to change. */
+  presets?: Preset[];
+  /** Other things to read or type. */
   children?: ReactNode;
 }
 
 /** The one amount input. Its keypad is at the bottom, or right under it where both would not fit. */
-export function AmountEntry({ amount, hint, children }: Props): ReactElement {
+export function AmountEntry({ amount, hint, presets = [], children }: Props): ReactElement {
   const { money } = useTexts();
   const { isShort } = useTheme();
+  const shortcuts = presets.length > 0 && (
+    <Presets
+      presets={presets}
+      chosenYen={amount.yen}
+      onChoose={(yen) => amount.type(String(yen))}
+    />
+  );
   const keypad = (
     <Keypad
       deleteLabel={money.deleteDigit}
@@ -64,6 +74,7 @@ export function AmountEntry({ amount, hint, children }: Props): ReactElement {
         onBlur={() => amount.yen !== null && amount.type(String(amount.yen))}
         error={amount.error}
       />
+      {shortcuts}
       {isShort && keypad}
       <Text color="quiet">{hint}</Text>
       {children}

@@ -120,7 +120,7 @@ test('9. Return', async ({ openApp, sandbox }) => {
   await sandbox.setBank('hold');
   await me.tap('Return');
   await me.sees(/^Returnable amount ¥500/);
-  await me.tap('Return all', 'Confirm', 'Back to Home', 'See all');
+  await me.tap(/^Return all/, 'Confirm', 'Back to Home', 'See all');
   await expect(me.button(/^Return to bank, −¥500, Pending/)).toBeVisible();
   await sandbox.setBank('ok');
   await expect(me.button(/^Return to bank, −¥500, Completed/)).toBeVisible();

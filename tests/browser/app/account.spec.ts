@@ -139,7 +139,7 @@ test('deleting needs a zero balance, and consent to give up coupons', async ({
   await me.tap('Settings', 'Delete account');
   await me.sees('You still have a balance');
   await expect(me.button('Delete my account')).toBeDisabled();
-  await me.tap('Return', 'Return all', 'Confirm', 'Done', 'Settings', 'Delete account');
+  await me.tap('Return', /^Return all/, 'Confirm', 'Done', 'Settings', 'Delete account');
   await me.fill({ PIN: member.pin });
   await me.tap('Delete my account');
   await me.sees('You still have coupons');

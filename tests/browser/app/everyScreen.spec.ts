@@ -36,6 +36,10 @@ function clippedWords() {
     .map((word) => word.innerText);
 }
 
+async function allInView(...parts) {
+  for (const part of parts) await expect(part).toBeInViewport({ ratio: 1 });
+}
+
 for (const { name, language, textScale, use } of looks) {
   test.describe(name, () => {
     test.use({ ...use, locale: language, reducedMotion: 'reduce' });
@@ -92,8 +96,7 @@ for (const { name, language, textScale, use } of looks) {
       await check('refusal', me.t.refusals.INSUFFICIENT_BALANCE({}).title);
       await me.fill({ [money.amount]: '12800' });
       await check('amount');
-      await expect(me.button('0')).toBeInViewport({ ratio: 1 });
-      await expect(me.field(money.amount)).toBeInViewport({ ratio: 1 });
+      await allInView(me.field(money.amount), me.button('0'));
       await me.tap(pay.amount.confirm);
       await me.button(pay.review.pay(12_800)).click({ trial: true });
       await check('review');
@@ -107,6 +110,7 @@ for (const { name, language, textScale, use } of looks) {
       await check('declined', me.t.problems.noMoneyMoved);
       await me.tap(me.t.problems.remedies.charge, '¥3,000');
       await check('charge');
+      await allInView(me.field(money.amount), me.button('¥10,000'), me.button('0'));
       await sandbox.setBank('hold');
       await me.tap(money.charge.confirm);
       await check('processing', result.pending);
@@ -114,6 +118,7 @@ for (const { name, language, textScale, use } of looks) {
       await check('charged', result.completed.charge);
       await me.tap(result.done, home.tiles.return);
       await check('return');
+      await allInView(me.field(money.amount), me.button(money.return.all(82_900)), me.button('0'));
       await back();
 
       await me.tap(home.tiles.send);
@@ -143,13 +148,15 @@ for (const { name, language, textScale, use } of looks) {
       await check('purchase');
       await me.tap(coupons.review.confirm(1_000), result.seeCoupons);
       await check('my-coupons', coupons.usedUp);
+      await expect(page.getByRole('button').filter({ hasText: coupons.usedUp })).toHaveCount(0);
       await back();
 
       await me.tap(home.tiles.stores);
       await check('stores', stores.acceptance.own);
       await me.tap(stores.category);
       await check('store-filter', stores.anyCategory);
-      await me.tap(general.close);
+      // A tap outside closes a sheet.
+      await page.mouse.click(160, 4);
       await back();
       await page.context().setOffline(true);
       await check('offline', general.offline);

@@ -185,7 +185,7 @@ test('what the bank refuses is said plainly, and the balance is as before', asyn
   await sandbox.setBank('refuse');
   await me.tap('Charge', '¥1,000', 'Confirm');
   await me.sees('The bank refused this charge');
-  await me.tap('Back to Home', 'Return', 'Return all', 'Confirm');
+  await me.tap('Back to Home', 'Return', /^Return all/, 'Confirm');
   await me.sees('The bank refused this return');
   await me.tap('Back to Home');
   await expect(me.balance).toHaveText('¥3,000');

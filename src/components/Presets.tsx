@@ -1,29 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { radius, space, useTheme } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import type { TypedAmount } from '../parts/AmountEntry';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from './Text';
+import { radius, space, useTheme } from './theme';
+import { Touchable } from './Touchable';
 
-interface Props {
-  presets: { yen: number; label: string }[];
-  amount: TypedAmount;
+export interface Preset {
+  yen: number;
+  label: string;
 }
 
-/** The chosen one is marked, because on a small screen the amount may have scrolled out of view. */
-export function Presets({ presets, amount }: Props): ReactElement {
-  const { colors, isShort } = useTheme();
-  const flexBasis = isShort ? '40%' : '20%';
+interface Props {
+  presets: Preset[];
+  chosenYen: number | null;
+  onChoose: (yen: number) => void;
+}
+
+const fourInARowWidth = 360;
+
+export function Presets({ presets, chosenYen, onChoose }: Props): ReactElement {
+  const { colors, textScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const flexBasis = width / textScale < fourInARowWidth ? '40%' : '20%';
   return (
     <View style={styles.presets}>
       {presets.map(({ yen, label }) => {
-        const isChosen = yen === amount.yen;
+        const isChosen = yen === chosenYen;
         const backgroundColor = isChosen ? colors.brand : colors.brandTint;
         return (
           <Touchable
             key={yen}
             label={label}
-            onPress={() => amount.type(String(yen))}
+            onPress={() => onChoose(yen)}
             style={[styles.preset, { flexBasis, backgroundColor }]}
           >
             <Text color={isChosen ? 'onBrand' : 'brand'} bold maxScale={1.5}>
