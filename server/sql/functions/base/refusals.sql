@@ -1,5 +1,6 @@
+-- Immutable, so that a query's refusals are built once, when it is planned.
 create or replace function refusal(p_code text, p_reason text default null) returns jsonb
-language sql stable as $$
+language sql immutable as $$
   select jsonb_strip_nulls(jsonb_build_object('code', p_code, 'reason', p_reason))
 $$;
 
