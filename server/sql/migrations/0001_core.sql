@@ -105,7 +105,8 @@ create table bank_accounts (
 create index on bank_accounts (member_id, created_at);
 create unique index on bank_accounts (member_id) where status = 'verified';
 create unique index on bank_accounts (member_id) where status = 'pending';
-create unique index on bank_accounts (fingerprint) where status = 'verified';
+-- The second condition keeps the planner from walking this to find a member's verified account.
+create unique index on bank_accounts (fingerprint) where status = 'verified' and fingerprint is not null;
 
 -- Stores and coupons -------------------------------------------------------------------------
 
