@@ -1,7 +1,5 @@
 import { accountRoutes } from '#contract/routes/account';
-import { startSandbox } from '../../support/sandbox';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { openAppIn } from '../support/signIn';
 import { newPin, resident } from './resident';
 import { buy, decideIdentity, operate, redeem, transfer } from './scene';
 
@@ -183,31 +181,28 @@ test('a temporary PIN leads to choosing a new one', async ({ openApp, sandbox })
   await expect(me.text('You are using a temporary PIN')).toBeHidden();
 });
 
-test('new terms must be accepted, and a text that fits counts as read', async ({ page }) => {
-  // New terms would stop the members of other tests, so these get a server of their own.
-  const sandbox = await startSandbox();
-  try {
-    const member = await sandbox.member(2_000);
-    await openAppIn(page, sandbox.url, member);
-    const me = resident(page);
-    await expect(me.balance).toHaveText('¥2,000');
-    await sandbox.sql(
-      `insert into ops.terms (version, text, text_en) values ('2', '短い規約', 'Short terms')`,
-    );
-    await me.sees('The terms have changed');
-    await page.reload();
-    await me.sees('Short terms');
-    await expectAccessible(page);
-    await me.checkbox('I agree').click();
-    await me.tap('Continue');
-    await expect(me.balance).toHaveText('¥2,000');
-    expect((await meOf(member)).user).toMatchObject({
-      termsVersionAccepted: '2',
-      onboardingState: 'active',
-    });
-  } finally {
-    await sandbox.stop();
-  }
+test('new terms must be accepted, and a text that fits counts as read', async ({
+  page,
+  openApp,
+  sandbox,
+}) => {
+  const member = await sandbox.member(2_000);
+  const me = resident(await openApp(member));
+  await expect(me.balance).toHaveText('¥2,000');
+  await sandbox.sql(
+    `insert into ops.terms (version, text, text_en) values ('2', '短い規約', 'Short terms')`,
+  );
+  await me.sees('The terms have changed');
+  await page.reload();
+  await me.sees('Short terms');
+  await expectAccessible(page);
+  await me.checkbox('I agree').click();
+  await me.tap('Continue');
+  await expect(me.balance).toHaveText('¥2,000');
+  expect((await meOf(member)).user).toMatchObject({
+    termsVersionAccepted: '2',
+    onboardingState: 'active',
+  });
 });
 
 /** Everything that the page keeps, as text. The keychain's bytes are sealed, and come out as {}. */

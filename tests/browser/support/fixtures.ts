@@ -15,12 +15,12 @@ export { expectAccessible } from './accessibility';
 export const cameraDenied = { permissions: [] };
 
 interface WorkerFixtures {
-  /** A real server, shared by one worker's tests in turn. Its clock only moves forward. */
-  sandbox: Sandbox;
   cameraVideo: string;
 }
 
 interface TestFixtures {
+  /** A real server and town for this test alone, since timing decides which tests ran before. */
+  sandbox: Sandbox;
   /** Opens the app in `page`, or in another device's page, signed in if a member is given. */
   openApp: (member?: SignIn, device?: Page) => Promise<Page>;
   /** A page that shares no storage with the others: a second phone, or a till. */
@@ -35,14 +35,11 @@ interface TestFixtures {
 
 /* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from this pattern. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
-  sandbox: [
-    async ({}, use) => {
-      const sandbox = await startSandbox();
-      await use(sandbox);
-      await sandbox.stop();
-    },
-    { scope: 'worker' },
-  ],
+  sandbox: async ({}, use) => {
+    const sandbox = await startSandbox();
+    await use(sandbox);
+    await sandbox.stop();
+  },
 
   cameraVideo: [
     async ({}, use) => {
@@ -57,10 +54,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   launchOptions: [({ cameraVideo }, use) => use(chromiumOptions(cameraVideo)), { scope: 'worker' }],
 
-  baseURL: async ({ sandbox }, use) => {
-    await sandbox.setBank('ok');
-    await use(sandbox.url);
-  },
+  baseURL: ({ sandbox }, use) => use(sandbox.url),
 
   watchForFaults: async ({}, use) => {
     const faults: string[] = [];
