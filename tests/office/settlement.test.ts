@@ -4,6 +4,7 @@ import { parse } from 'csv-parse/sync';
 import pg from 'pg';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { merchantRoutes } from '#contract/routes/merchant';
+import { bankDayAfter } from '../../server/src/features/settlement/bankDays';
 import { startSandbox, type Sandbox } from '../support/sandbox';
 import { fromManual, sampleStore } from './support/manual';
 import {
@@ -121,6 +122,17 @@ test('a run that fails between its commit and its files is mended by running it 
   expect(readFileSync(payoutFile(day)).subarray(54, 58).toString()).toBe('1203');
 });
 
+test('the pay date is the next bank day, and a day when banks are closed is refused', async () => {
+  await pay(member.api, store.storeCode, 1_000);
+  const day = await endDay();
+  const { stderr } = await office.attempt('settle', '--out', scratch(), '--pay-date', '2999-01-02');
+  expect(stderr).toContain('Banks are closed on 2999-01-02. They open next on 2999-01-04.');
+  expect(paidOn(day)).toEqual([]);
+
+  expect(await settle()).toContain(`on ${bankDayAfter(await today())},`);
+  expect(paidOn(day)).toEqual([1_000]);
+});
+
 test('a refund after the payout is carried forward until sales cover it', async () => {
   const payment = await pay(member.api, store.storeCode, 1_000);
   expect(paidOn((await settleDay()).day)).toEqual([1_000]);
@@ -161,7 +173,7 @@ test('a payout that the bank sent back is paid again, once', async () => {
   });
   await office.sql(sendBack);
   await expect(office.sql(sendBack)).rejects.toThrow('booked as returned');
-  await settle('--date', day, '--pay-date', '2999-01-01');
+  await settle('--date', day, '--pay-date', '2999-01-04');
   expect(paidOn(day)).toEqual([]);
 
   const account = await openAccount(store);

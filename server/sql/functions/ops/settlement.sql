@@ -1,10 +1,10 @@
 -- For `qrpay settle`. Gives whether this call closed the day; a day that is closed already keeps
 -- its amounts, and only its pay date can change.
-create or replace function ops.settle(p_day date, p_pay_date date, p_payer jsonb, p_accounts jsonb)
-returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
+create or replace function ops.settle(
+  p_day date, p_pay_date date, p_default_pay_date date, p_payer jsonb, p_accounts jsonb
+) returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   v_today date := japan_day(region_now());
-  v_next_weekday date := v_today + case extract(isodow from v_today) when 5 then 3 when 6 then 2 else 1 end;
   v_closed_by date;
 begin
   lock table settlements in exclusive mode;
@@ -16,7 +16,7 @@ begin
   end if;
 
   if v_closed_by is null then
-    perform close_days(p_day, coalesce(p_pay_date, v_next_weekday), p_payer, p_accounts);
+    perform close_days(p_day, coalesce(p_pay_date, p_default_pay_date), p_payer, p_accounts);
   else
     update settlements set pay_date = p_pay_date where day = p_day and pay_date <> p_pay_date;
   end if;

@@ -17,7 +17,7 @@ export function addSettleCommand(program: Command): void {
     .command('settle')
     .description("close a Japanese day, and write the stores' statements and the payout file")
     .option('--date <day>', 'the last day to close (default: yesterday)', day)
-    .option('--pay-date <day>', 'the day the bank should pay (default: the next weekday)', day)
+    .option('--pay-date <day>', 'the day the bank should pay (default: the next bank day)', day)
     .option('--out <folder>', 'where to write', 'settlements')
     .action(settleDay);
 }

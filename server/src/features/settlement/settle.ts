@@ -1,6 +1,7 @@
 import { checkPayoutAccount, type PayoutAccount } from '../../formats/payoutAccount';
 import type { ZenginAccount } from '../../formats/zengin';
 import type { Operator } from '../operator/Operator';
+import { bankDayAfter, isBankDay } from './bankDays';
 
 export type Payer = ZenginAccount & { clientCode: string };
 
@@ -13,19 +14,23 @@ const accountColumns = `
  * Closes the books through `day`, yesterday unless given, and commits before any file exists.
  * A day that is closed already is left as it is, so a run that dies can simply be repeated.
  */
-export function settle(
+export async function settle(
   operator: Operator,
   { day, payDate }: { day?: string; payDate?: string },
 ): Promise<{ day: string; isNew: boolean }> {
+  if (payDate && !isBankDay(payDate)) {
+    throw new Error(`Banks are closed on ${payDate}. They open next on ${bankDayAfter(payDate)}.`);
+  }
   return operator.transaction('write', async () => {
+    const { today } = await operator.row<{ today: string }>('select ops.today()::text as today');
     const accounts = await operator.rows<PayoutAccount & { storeId: string }>(
       `select store_id as "storeId", ${accountColumns} from ops.payout_accounts`,
     );
     const checked = accounts.map((account) => [account.storeId, checkPayoutAccount(account)]);
     return operator.row(
-      `select day::text, ops.settle(day, $2, $3, $4) as "isNew"
+      `select day::text, ops.settle(day, $2, $3, $4, $5) as "isNew"
        from coalesce($1::date, ops.today() - 1) day`,
-      [day, payDate, await readPayer(operator), Object.fromEntries(checked)],
+      [day, payDate, bankDayAfter(today), await readPayer(operator), Object.fromEntries(checked)],
     );
   });
 }
