@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { email, phone } from '#contract/fields';
 import { accountRoutes } from '#contract/routes/account';
 import { merchantRoutes } from '#contract/routes/merchant';
 import { startSandbox, type Sandbox } from '../support/sandbox';
@@ -201,6 +202,32 @@ test('a mistake gets a message that says what is wrong, and changes nothing', as
     await expect(sql(statement), statement).rejects.toThrow(message);
   }
   expect(await sql('select count(*) from ops.log')).toEqual(logged);
+});
+
+// Otherwise an operator could give a member an address that sign-in never arrives at.
+test.each([
+  '090-1234-5678',
+  '０９０ー１２３４ー５６７８',
+  '(080) 1234.5678',
+  '+81 70 1234 5678',
+  '+81 (0)90-1234-5678',
+  '81-90-1234-5678',
+  '0800-123-4567',
+  '03-1234-5678',
+  '090-1234-567',
+  ' Hanako.Yamada+qr@Example.co.jp ',
+  'ｈａｎａｋｏ＠ｅｘａｍｐｌｅ．ｊｐ',
+  'hanako@example.jp\t',
+  'hanako..yamada@example.jp',
+  'hanako.@example.jp',
+  'hanako@example',
+  '花子@example.jp',
+])('the console reads the address %j as sign-in does', async (typed) => {
+  const atConsole = await sandbox.sql('select typed_address($1) as address', [typed]).then(
+    ([{ address }]) => address,
+    (error) => void expect(error.message).toContain('is not a Japanese mobile number'),
+  );
+  expect(atConsole).toBe(phone.or(email).safeParse(typed).data);
 });
 
 test("the manual's other look-ups and updates run as they are written", async () => {

@@ -30,8 +30,8 @@ end $$;
 -- An address as sign-in will look it up.
 create or replace function typed_address(p_typed text) returns text language plpgsql as $$
 declare
-  v_email text := lower(trim(normalize(p_typed, nfkc)));
-  v_phone text := regexp_replace(bare_number(p_typed), '^(\+810?|0)', '+81');
+  v_email text := lower(btrim(normalize(p_typed, nfkc), E' \t\r\n'));
+  v_phone text := regexp_replace(bare_number(p_typed), '^(\+?810?|0)', '+81');
 begin
   if v_email ~ '^([a-z0-9_''+-]+\.)*[a-z0-9_''+-]*[a-z0-9_+-]@([a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$' then
     return v_email;
