@@ -10,7 +10,6 @@ import { PagedList } from '../loading';
 const stockRefreshMs = 30_000;
 /** Asks just after a sale opens or ends, so that the server's answer has changed. */
 const boundaryMarginMs = 200;
-const endsSoonDays = 14;
 
 export class Coupons {
   readonly offers: PagedList<CouponOffer>;
@@ -63,8 +62,4 @@ export class Coupons {
 
 export function maxQuantity({ limitRemaining, stockRemaining }: CouponOffer): number {
   return Math.min(limitRemaining, stockRemaining, limits.maxCouponQuantity);
-}
-
-export function endsSoon({ daysLeft, remainingValue }: HeldCoupon): boolean {
-  return remainingValue > 0 && daysLeft < endsSoonDays;
 }

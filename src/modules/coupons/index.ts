@@ -1,1 +1,2 @@
-export { Coupons, endsSoon, maxQuantity } from './Coupons';
+export { Coupons, maxQuantity } from './Coupons';
+export { describeHeld, describeOffer } from './describeCoupons';

@@ -4,10 +4,9 @@ import { Segmented } from '../../components/Choices';
 import { Status } from '../../components/Status';
 import { space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { describeHeld, describeOffer } from '../../modules/coupons';
 import { useTexts } from '../../modules/texts';
 import { useMemberModules } from '../../modules/wiring';
-import { formatDate } from '../../utils/dates';
-import { formatYen } from '../../utils/yen';
 import { ListView } from '../parts/ListView';
 import { Page } from '../parts/Page';
 import { useFresh } from '../parts/useFresh';
@@ -16,7 +15,8 @@ import { HeldTicket, OfferTicket } from './Tickets';
 import { useLiveOffers } from './useLiveOffers';
 
 export function CouponsScreen({ route, navigation }: RouteProps<'Coupons'>): ReactElement {
-  const { coupons: texts, language } = useTexts();
+  const allTexts = useTexts();
+  const texts = allTexts.coupons;
   const { coupons } = useMemberModules();
   const tab = route.params?.tab ?? 'offers';
   useLiveOffers();
@@ -43,12 +43,7 @@ export function CouponsScreen({ route, navigation }: RouteProps<'Coupons'>): Rea
           empty={<Status icon="ticket-outline" tone="coupon" {...texts.noOffers} />}
           renderItem={({ item }) => (
             <Touchable
-              label={[
-                item.title,
-                item.issuer,
-                texts.deal(item.price, item.faceValue),
-                texts.statuses[item.status],
-              ].join(', ')}
+              label={describeOffer(item, allTexts).spoken}
               onPress={() => navigation.navigate('Offer', { offerId: item.id })}
               style={styles.item}
             >
@@ -69,12 +64,7 @@ export function CouponsScreen({ route, navigation }: RouteProps<'Coupons'>): Rea
               </View>
             ) : (
               <Touchable
-                label={[
-                  item.title,
-                  formatYen(item.remainingValue),
-                  texts.usableThrough(formatDate(item.useEnd, language)),
-                  texts.detail.stores,
-                ].join(', ')}
+                label={describeHeld(item, allTexts).spoken}
                 onPress={() =>
                   navigation.navigate('Stores', { offerId: item.offerId, offerTitle: item.title })
                 }

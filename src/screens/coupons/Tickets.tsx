@@ -6,10 +6,8 @@ import { Badge } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { Ticket } from '../../components/Ticket';
-import { endsSoon } from '../../modules/coupons';
+import { describeHeld, describeOffer } from '../../modules/coupons';
 import { useTexts } from '../../modules/texts';
-import { formatDate, formatShortDateTime } from '../../utils/dates';
-import { groupThousands } from '../../utils/yen';
 
 const badges = {
   upcoming: { tone: 'quiet', icon: 'clock-outline' },
@@ -19,22 +17,17 @@ const badges = {
 } as const;
 
 export function OfferTicket({ offer }: { offer: CouponOffer }): ReactElement {
-  const { coupons, language } = useTexts();
-  const { status, faceValue, price, saleStart, saleEnd } = offer;
-  const isOver = status === 'sold_out' || status === 'ended';
-  const period = coupons.period(
-    formatShortDateTime(saleStart, language),
-    formatShortDateTime(saleEnd, language),
-  );
+  const { deal, bonus, status, stock, period } = describeOffer(offer, useTexts());
+  const isOver = offer.status === 'sold_out' || offer.status === 'ended';
   return (
     <Ticket
       isSpent={isOver}
       face={
-        <Face {...offer} yen={faceValue} isSpent={isOver}>
-          <Text bold>{coupons.deal(price, faceValue)}</Text>
-          {faceValue > price && (
+        <Face {...offer} yen={offer.faceValue} isSpent={isOver}>
+          <Text bold>{deal}</Text>
+          {bonus !== null && (
             <Text bold color={isOver ? 'quiet' : 'coupon'}>
-              {coupons.bonus(faceValue - price)}
+              {bonus}
             </Text>
           )}
         </Face>
@@ -42,10 +35,8 @@ export function OfferTicket({ offer }: { offer: CouponOffer }): ReactElement {
       stub={
         <>
           <View style={styles.line}>
-            <Badge label={coupons.statuses[status]} {...badges[status]} />
-            {status !== 'ended' && (
-              <Text bold>{coupons.stock(groupThousands(offer.stockRemaining))}</Text>
-            )}
+            <Badge label={status} {...badges[offer.status]} />
+            {stock !== null && <Text bold>{stock}</Text>}
           </View>
           <Text variant="caption" color="quiet">
             {period}
@@ -57,7 +48,9 @@ export function OfferTicket({ offer }: { offer: CouponOffer }): ReactElement {
 }
 
 export function HeldTicket({ coupon }: { coupon: HeldCoupon }): ReactElement {
-  const { coupons, language } = useTexts();
+  const texts = useTexts();
+  const { coupons } = texts;
+  const { warning, lastDay, stores } = describeHeld(coupon, texts);
   const isUsedUp = coupon.remainingValue === 0;
   return (
     <Ticket
@@ -72,16 +65,10 @@ export function HeldTicket({ coupon }: { coupon: HeldCoupon }): ReactElement {
           <Badge tone="quiet" icon="check" label={coupons.usedUp} />
         ) : (
           <>
-            {endsSoon(coupon) && (
-              <Badge
-                tone="danger"
-                icon="clock-alert-outline"
-                label={coupons.endsIn(coupon.daysLeft)}
-              />
-            )}
-            <Text>{coupons.usableThrough(formatDate(coupon.useEnd, language))}</Text>
+            {warning !== null && <Badge tone="danger" icon="clock-alert-outline" label={warning} />}
+            <Text>{lastDay}</Text>
             <Text color="brand" bold>
-              {coupons.detail.stores} ›
+              {stores} ›
             </Text>
           </>
         )

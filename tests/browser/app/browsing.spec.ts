@@ -74,7 +74,7 @@ test("an offer's badge changes by itself when its sale opens and ends", async ({
   await sandbox.offer({ title: '朝市券', saleStart: inSeconds(600), saleEnd: inSeconds(1_200) });
   await page.clock.install();
   const me = resident(await openApp(await sandbox.member()));
-  await me.tap('Coupons', /^朝市券.*Upcoming$/);
+  await me.tap('Coupons', /^朝市券.*Upcoming, [\d,]+ left, .*\d:\d\d/);
   await expect(me.button('Buy')).toBeDisabled();
   for (const badge of ['On sale', 'Ended']) {
     await sandbox.advanceClock(600);
