@@ -52,11 +52,12 @@ export function startMember(
   const stopping = new AbortController();
   const member = new Member(userId, call, connection.clock, preferences);
   const attempt = new MoneyAttempt(member, call, stopping.signal);
-  const history = new History(call);
+  const history = new History(userId, call);
   const live = new LiveUpdates({ attempt, connection, history, member, session });
   const payCode = new PayCode(attempt, connection);
 
   void member.restore();
+  void history.restore();
   void member.refresh();
   void attempt.restore();
   const stops = [live.watch(createSockets(serverUrl)), payCode.watch()];
@@ -74,7 +75,9 @@ export function startMember(
     stop: () => {
       stopping.abort();
       stops.forEach((stop) => stop());
-      if (session.tokens === null) member.forget();
+      if (session.tokens !== null) return;
+      member.forget();
+      history.forget();
     },
   };
 }

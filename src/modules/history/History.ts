@@ -2,6 +2,7 @@ import { makeAutoObservable } from 'mobx';
 import type { Outcome, Transaction, TransactionType } from '#contract/entities';
 import { moneyRoutes } from '#contract/routes/money';
 import type { Call } from '../../services/http';
+import { SavedCopy } from '../../services/SavedCopy';
 import { PagedList, Remote } from '../loading';
 
 const typesByFilter = {
@@ -22,13 +23,30 @@ export class History {
   filter: HistoryFilter = 'all';
   readonly recent: PagedList<Transaction>;
   readonly list: PagedList<Transaction>;
+  private readonly recentCopy: SavedCopy<Transaction[]>;
 
-  constructor(private readonly call: Call) {
-    this.recent = new PagedList(() => call(moneyRoutes.history, { query: { limit: recentCount } }));
+  constructor(
+    memberId: string,
+    private readonly call: Call,
+  ) {
+    this.recentCopy = new SavedCopy('recent', memberId);
+    this.recent = new PagedList(async () => {
+      const reply = await call(moneyRoutes.history, { query: { limit: recentCount } });
+      if (reply.kind === 'ok') this.recentCopy.write(reply.answer.items);
+      return reply;
+    });
     this.list = new PagedList((cursor) =>
       call(moneyRoutes.history, { query: { cursor, type: typesByFilter[this.filter]?.join() } }),
     );
     makeAutoObservable<this, 'call'>(this, { call: false });
+  }
+
+  async restore(): Promise<void> {
+    this.recent.assume((await this.recentCopy.read()) ?? []);
+  }
+
+  forget(): void {
+    this.recentCopy.forget();
   }
 
   setFilter(filter: HistoryFilter): void {

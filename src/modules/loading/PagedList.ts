@@ -50,6 +50,11 @@ export class PagedList<Item extends { id: string }> {
     });
   }
 
+  /** Rows known from elsewhere, to show until the server answers. */
+  assume(items: Item[]): void {
+    if (this.state !== 'ready') this.items = items;
+  }
+
   replace(item: Item): void {
     this.items = this.items.map((old) => (old.id === item.id ? item : old));
   }

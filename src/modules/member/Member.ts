@@ -4,7 +4,7 @@ import type { RefusalReason } from '#contract/errors';
 import { accountRoutes } from '#contract/routes/account';
 import type { ServerClock } from '../../services/clock';
 import type { Call, Failure, Reply } from '../../services/http';
-import { storage } from '../../services/storage';
+import { SavedCopy } from '../../services/SavedCopy';
 import type { Preferences } from '../preferences';
 
 /** Why the member cannot move money yet. */
@@ -16,8 +16,6 @@ interface Known {
   asOfMs: number;
 }
 
-const storageKey = 'member';
-
 /** The signed-in member and their wallet, as the server last told them. */
 export class Member {
   known: Known | null = null;
@@ -26,7 +24,7 @@ export class Member {
   revision = 0;
   private questionsAsked = 0;
   private newestAnswer = 0;
-  private isForgotten = false;
+  private readonly copy: SavedCopy<Known>;
 
   constructor(
     readonly id: string,
@@ -34,6 +32,7 @@ export class Member {
     private readonly clock: ServerClock,
     private readonly preferences: Preferences,
   ) {
+    this.copy = new SavedCopy('member', id);
     makeAutoObservable<this, 'call'>(this, { known: observableRef, call: false });
   }
 
@@ -63,10 +62,8 @@ export class Member {
 
   /** Shows the copy from the last launch until the server answers. */
   async restore(): Promise<void> {
-    const copy = await storage.read<Known>(storageKey).catch(() => null);
-    runInAction(() => {
-      if (copy?.me.user.id === this.id) this.known ??= copy;
-    });
+    const copy = await this.copy.read();
+    runInAction(() => (this.known ??= copy));
   }
 
   /** Also tells the server of terms that were accepted on this phone. */
@@ -112,16 +109,13 @@ export class Member {
   }
 
   forget(): void {
-    this.isForgotten = true;
-    void storage.remove(storageKey);
+    this.copy.forget();
   }
 
   private remember(me: Me): void {
     const asOfMs = this.clock.nowMs();
     this.known = { me, asOfMs };
-    if (this.isForgotten) return;
-    // It is only a copy: without it, the next launch waits for the server.
-    void Promise.allSettled([storage.write(storageKey, { me: withoutSecrets(me), asOfMs })]);
+    this.copy.write({ me: withoutSecrets(me), asOfMs });
   }
 }
 

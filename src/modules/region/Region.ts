@@ -1,28 +1,27 @@
 import type { Language } from '#contract/fields';
 import { accountRoutes, type RegionConfig, type Terms } from '#contract/routes/account';
 import type { Call } from '../../services/http';
-import { storage } from '../../services/storage';
+import { SavedCopy } from '../../services/SavedCopy';
 import { Remote } from '../loading';
-
-const storageKey = 'region';
 
 /** What the operator publishes: the region's name, its banks, whom to call, and the terms. */
 export class Region {
   readonly config: Remote<RegionConfig>;
   readonly terms: Remote<Terms>;
+  /** So that the support number is at hand offline. */
+  private readonly copy = new SavedCopy<RegionConfig>('region');
 
   constructor(call: Call) {
     this.terms = new Remote(() => call(accountRoutes.terms, {}));
     this.config = new Remote(async () => {
       const reply = await call(accountRoutes.config, {});
-      // Kept so that the support number is at hand offline. It is only a copy.
-      if (reply.kind === 'ok') await Promise.allSettled([storage.write(storageKey, reply.answer)]);
+      if (reply.kind === 'ok') this.copy.write(reply.answer);
       return reply;
     });
   }
 
   async restore(): Promise<void> {
-    this.config.assume(await storage.read<RegionConfig>(storageKey).catch(() => null));
+    this.config.assume(await this.copy.read());
   }
 
   name(language: Language): string | undefined {

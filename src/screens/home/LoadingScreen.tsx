@@ -1,13 +1,14 @@
 import { observer } from 'mobx-react';
 import { Screen, Spacer } from '../../components/Screen';
 import { useMemberModules } from '../../modules/wiring';
+import { SignOut } from '../parts/SignOut';
 import { Waiting } from '../parts/Waiting';
 
 /** Between signing in and the server's first word on the member. */
 export const LoadingScreen = observer(function LoadingScreen() {
   const { member } = useMemberModules();
   return (
-    <Screen>
+    <Screen footer={member.hasFailed ? <SignOut /> : undefined}>
       <Spacer />
       <Waiting hasFailed={member.hasFailed} onRetry={() => member.refresh()} />
       <Spacer />

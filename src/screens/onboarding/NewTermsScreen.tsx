@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useTexts, type Problem } from '../../modules/texts';
 import { useAppModules, useMemberModules } from '../../modules/wiring';
+import { SignOut } from '../parts/SignOut';
 import { useStack } from '../routes';
 import { TermsConsent } from './TermsConsent';
 
@@ -20,11 +22,18 @@ export function NewTermsScreen(): ReactElement {
   return (
     <TermsConsent onAccepted={tellServer}>
       <Notice announced icon="file-document-outline" {...onboarding.terms.changed} />
-      <Button
-        variant="plain"
-        label={problems.remedies.support}
-        onPress={() => stack.navigate('Support')}
-      />
+      <View style={styles.waysOut}>
+        <Button
+          variant="plain"
+          label={problems.remedies.support}
+          onPress={() => stack.navigate('Support')}
+        />
+        <SignOut />
+      </View>
     </TermsConsent>
   );
 }
+
+const styles = StyleSheet.create({
+  waysOut: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

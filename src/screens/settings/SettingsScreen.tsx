@@ -1,10 +1,8 @@
 import { observer } from 'mobx-react';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
 import { Fact, LinkRow } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useTexts } from '../../modules/texts';
@@ -12,15 +10,15 @@ import { useAppModules, useMemberModules } from '../../modules/wiring';
 import { formatMobileNumber, inFours } from '../../utils/digits';
 import { Page } from '../parts/Page';
 import { useAccountNames } from '../parts/Party';
+import { SignOut } from '../parts/SignOut';
 import { useStack } from '../routes';
 
 export const SettingsScreen = observer(function SettingsScreen() {
-  const { general, money, onboarding, pay, settings } = useTexts();
-  const { preferences, session } = useAppModules();
+  const { money, onboarding, pay, settings } = useTexts();
+  const { preferences } = useAppModules();
   const { user, identity, bankAccount } = useMemberModules().member.me;
   const stack = useStack();
   const account = useAccountNames(bankAccount);
-  const [isSigningOut, setIsSigningOut] = useState(false);
   const { language, textScale } = preferences.choices;
   return (
     <Page title={settings.title}>
@@ -78,10 +76,10 @@ export const SettingsScreen = observer(function SettingsScreen() {
         />
       </Section>
       <RowCard>
-        <LinkRow
-          icon="logout"
-          title={settings.signOut.title}
-          onPress={() => setIsSigningOut(true)}
+        <SignOut
+          control={({ label, onPress }) => (
+            <LinkRow icon="logout" title={label} onPress={onPress} />
+          )}
         />
         <LinkRow
           icon="account-remove-outline"
@@ -90,15 +88,6 @@ export const SettingsScreen = observer(function SettingsScreen() {
           onPress={() => stack.navigate('DeleteAccount')}
         />
       </RowCard>
-      <Sheet
-        visible={isSigningOut}
-        title={settings.signOut.question}
-        closeLabel={general.close}
-        onClose={() => setIsSigningOut(false)}
-        footer={<Button label={settings.signOut.title} onPress={() => session.signOut('chosen')} />}
-      >
-        <Text>{settings.signOut.body}</Text>
-      </Sheet>
     </Page>
   );
 });

@@ -111,7 +111,7 @@ test('Settings shows the terms and whom to call, and signing out ends the sign-i
   openApp,
   sandbox,
 }) => {
-  const member = await sandbox.member();
+  const member = await sandbox.member(500);
   const { support } = await sandbox.api.ok(accountRoutes.config);
   const { version } = await sandbox.api.ok(accountRoutes.terms);
   const me = resident(await openApp(member));
@@ -125,6 +125,7 @@ test('Settings shows the terms and whom to call, and signing out ends the sign-i
   await expect.poll(async () => (await member.api.send(accountRoutes.me)).status).toBe(401);
   await page.reload();
   await expect(me.checkbox('I agree')).toBeVisible();
+  expect(await plainStorage(page)).not.toContain(member.user.id);
 });
 
 test('deleting needs a zero balance, and consent to give up coupons', async ({

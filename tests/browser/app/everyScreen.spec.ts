@@ -43,6 +43,7 @@ async function allInView(...parts) {
 for (const { name, language, textScale, use } of looks) {
   test.describe(name, () => {
     test.use({ ...use, locale: language, reducedMotion: 'reduce' });
+    test.slow();
 
     async function begin(page, openApp, member) {
       const me = resident(await openApp(member), language);
@@ -223,6 +224,13 @@ for (const { name, language, textScale, use } of looks) {
       await check('link-account-filled');
       await me.tap(bank.submit);
       await check('bank-pending', bank.pending.title);
+
+      await sandbox.sql(
+        `insert into ops.terms (version, text, text_en) values ('2', '新しい規約', 'New terms')`,
+      );
+      await check('new-terms', onboarding.terms.changed.title);
+      await me.tap(settings.signOut.title);
+      await me.sees(settings.signOut.question);
     });
   });
 }

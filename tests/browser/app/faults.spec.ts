@@ -166,15 +166,26 @@ test('when the server goes away and comes back, nobody is signed out and paying 
   await me.sees('Payment complete');
 });
 
-test('a launch shows the last known balance before the server answers', async ({
+test('a launch shows the last known balance and history before the server answers', async ({
   page,
   openApp,
 }) => {
   const me = resident(await openApp(member));
   await me.sees('+¥3,000');
-  await page.route('**/me', () => undefined);
+  await page.route(/\/(me|transactions)\b/, () => undefined);
   await page.reload();
   await expect(me.balance).toHaveText('¥3,000');
+  await me.sees('+¥3,000');
+});
+
+test('a member whose wallet will not load can still sign out', async ({ page, openApp }) => {
+  await page.route('**/me', (route) => route.fulfill({ status: 500 }));
+  const me = resident(await openApp(member));
+  await me.button('Try again').waitFor();
+  await expectAccessible(page);
+  await me.tap('Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(me.checkbox('I agree')).toBeVisible();
 });
 
 test('what the bank refuses is said plainly, and the balance is as before', async ({
