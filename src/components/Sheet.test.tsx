@@ -3,6 +3,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Sheet } from './Sheet';
 
+jest.useFakeTimers();
+
 test('a sheet rises above the keyboard, though its window keeps its size', async () => {
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>

@@ -12,7 +12,15 @@ import { listen } from './support/sockets';
 // Calls go to one process, and sockets to the other.
 const { sandbox, other } = await serveTwice({ ACCESS_TOKEN_SECONDS: '2' });
 const store = await sandbox.store({ name: '花のさくら' });
-const phoneOf = ({ accessToken }: { accessToken: string }) => listen(other, accessToken);
+const witness = await sandbox.store();
+
+/** Connects once what was announced so far has passed, so that it hears nothing of the set-up. */
+async function phoneOf({ accessToken }: { accessToken: string }) {
+  const till = await listen(other, witness.apiKey);
+  await sandbox.sql(`select announce('payments.updated', $1)`, [witness.id]);
+  await till.next('payments.updated');
+  return listen(other, accessToken);
+}
 
 /** Events come in order, so whatever was wrongly sent before this one has come by now. */
 async function unreadAfterAll(member: Member, phone: Awaited<ReturnType<typeof listen>>) {

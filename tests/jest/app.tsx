@@ -18,9 +18,6 @@ jest.mock('socket.io-client', () => {
   return { io: () => socket };
 });
 
-// Generous, because a busy machine must not fail a test.
-jest.setTimeout(120_000);
-
 export const wait = (ms = 0) => act(() => pass(ms));
 
 /** Does something to the app, then lets it settle for longer than its guard against double taps. */

@@ -40,4 +40,7 @@ NativeModules.RNDeviceBrightness = {
   setBrightnessLevel: (level) => void (phone.brightness = level),
 };
 
+// Generous, because a busy machine must not fail a test.
+jest.setTimeout(120_000);
+
 beforeEach(resetPhone);

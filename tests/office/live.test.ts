@@ -8,11 +8,12 @@ import { merchantRoutes } from '#contract/routes/merchant';
 import { moneyRoutes } from '#contract/routes/money';
 import { sandboxRoutes } from '#contract/routes/sandbox';
 import { Api } from '../support/api';
+import { freePort } from '../support/freePort';
 import { createDatabase, postgresProgram, query, startCluster } from '../support/postgres';
 import { runQrpay, startQrpay } from '../support/qrpay';
 import { fromManual, sampleMember, sampleStore } from './support/manual';
 import { buyCoupons, officeAt, pay, photo, scratchFolder, transfersIn } from './support/office';
-import { freePort, startMailServer, startSmsServer } from './support/standIns';
+import { startMailServer, startSmsServer } from './support/standIns';
 
 const scratch = scratchFolder();
 const started = [];
@@ -202,6 +203,8 @@ describe('live mode, step by step', () => {
   test('SIGTERM lets a payment under way finish, and every line of the log is JSON', async () => {
     const holder = new pg.Client(database.admin);
     await holder.connect();
+    // However slow the machine, the payment is still waiting when the signal has arrived.
+    await holder.query('alter function run_member_requests set lock_timeout = 0');
     await holder.query('begin; lock table transactions');
     const payment = pay(member, storeCode, 100);
     const waiting = `select from pg_locks where relation = 'transactions'::regclass and not granted`;

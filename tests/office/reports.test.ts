@@ -17,7 +17,7 @@ const today = async () => (await sandbox.sql('select ops.today()::text as day'))
 beforeAll(async () => {
   sandbox = await startSandbox();
   office = officeAt({ DATABASE_URL: sandbox.databaseUrl });
-  await sandbox.sql(`update region set clock_offset = japan_day_start(ops.today() + 1) - now()`);
+  await sandbox.endDay();
   firstDay = await today();
 
   const store = await sandbox.store({ name, storeCode: '0012', category: '1-2', area: '港' });

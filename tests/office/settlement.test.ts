@@ -22,15 +22,6 @@ let accountNumber = 1_000_000;
 
 const today = async () => (await sandbox.sql('select ops.today()::text as day'))[0].day;
 
-/** Moves to 01:00 tomorrow, so that no test meets midnight by chance. Gives the day that ended. */
-async function endDay() {
-  const [{ day }] = await sandbox.sql(`
-    update region
-    set clock_offset = japan_day_start(ops.today() + 1) + interval '1 hour' - clock_timestamp()
-    returning (ops.today() - 1)::text as day`);
-  return day;
-}
-
 async function openAccount({ id }, { branch = '001', holder = 'テスト' } = {}) {
   const number = String((accountNumber += 1));
   await sandbox.sql('delete from payout_accounts where store_id = $1', [id]);
@@ -53,14 +44,14 @@ const paidOn = (day, account = store.account) =>
     .map(({ yen }) => yen);
 
 async function settleDay() {
-  const day = await endDay();
+  const day = await sandbox.endDay();
   return { day, printed: await settle() };
 }
 
 beforeAll(async () => {
   sandbox = await startSandbox();
   office = officeAt({ DATABASE_URL: sandbox.databaseUrl });
-  await endDay();
+  await sandbox.endDay();
 });
 afterAll(() => sandbox.stop());
 
@@ -76,7 +67,7 @@ test("a store is paid the day's full prices less refunds, and its statement adds
   const kept = await pay(member.api, store.storeCode, 2_000, 1_200);
   const undone = await pay(member.api, store.storeCode, 300);
   await refund(undone);
-  const day = await endDay();
+  const day = await sandbox.endDay();
   await pay(member.api, store.storeCode, 7);
   await settle();
 
@@ -96,7 +87,7 @@ test("a store is paid the day's full prices less refunds, and its statement adds
 
 test('each yen is paid once, however often the day is settled, even at the same time', async () => {
   await pay(member.api, store.storeCode, 1_000);
-  const day = await endDay();
+  const day = await sandbox.endDay();
   const printed = await Promise.all([settle(), settle(), settle()]);
   expect(printed.filter((text) => text.includes('was closed before'))).toHaveLength(2);
   const first = readFileSync(payoutFile(day));
@@ -111,7 +102,7 @@ test('each yen is paid once, however often the day is settled, even at the same 
 
 test('a run that fails between its commit and its files is mended by running it again', async () => {
   await pay(member.api, store.storeCode, 1_000);
-  const day = await endDay();
+  const day = await sandbox.endDay();
   writeFileSync(scratch('not-a-folder'), '');
   const { status, stderr } = await office.attempt('settle', '--out', scratch('not-a-folder'));
   expect([status, paidOn(day)]).toEqual([1, []]);
@@ -124,7 +115,7 @@ test('a run that fails between its commit and its files is mended by running it 
 
 test('the pay date is the next bank day, and a day when banks are closed is refused', async () => {
   await pay(member.api, store.storeCode, 1_000);
-  const day = await endDay();
+  const day = await sandbox.endDay();
   const { stderr } = await office.attempt('settle', '--out', scratch(), '--pay-date', '2999-01-02');
   expect(stderr).toContain('Banks are closed on 2999-01-02. They open next on 2999-01-04.');
   expect(paidOn(day)).toEqual([]);
@@ -187,7 +178,7 @@ test('a payment that commits after midnight still belongs to its own day', async
   const body = { storeCode: store.storeCode, amount: 250, couponAmount: 0 };
   await late.query(`select sandbox.request($1, 'payment', $2)`, [member.user.id, body]);
 
-  const day = await endDay();
+  const day = await sandbox.endDay();
   const settling = settle();
   const blocked = 'select from pg_locks where pg_backend_pid() = any (pg_blocking_pids(pid))';
   await expect.poll(async () => (await late.query(blocked)).rowCount).toBeGreaterThan(0);
@@ -198,7 +189,7 @@ test('a payment that commits after midnight still belongs to its own day', async
 
 test('skipped days are settled together, and only days that are open and over can be', async () => {
   await pay(member.api, store.storeCode, 100);
-  const skipped = await endDay();
+  const skipped = await sandbox.endDay();
   await pay(member.api, store.storeCode, 20);
   const { day } = await settleDay();
   expect(paidOn(day)).toEqual([120]);

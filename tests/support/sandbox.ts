@@ -48,11 +48,20 @@ export async function startSandbox(settings: Settings = {}) {
   const databaseUrl =
     settings.DATABASE_URL ?? (await createDatabase(TEST_CLUSTER_URL, TEST_SANDBOX_TEMPLATE));
   const server = await startQrpay(['sandbox'], { ...settings, DATABASE_URL: databaseUrl });
+  const sql = (text: string, values?: unknown[]) => query(databaseUrl, text, values);
 
   return {
     ...server,
     ...sandboxAt(server.url),
     databaseUrl,
-    sql: (text: string, values?: unknown[]) => query(databaseUrl, text, values),
+    sql,
+    /** Moves to 01:00 tomorrow, so that no test meets midnight by chance. Gives the day that ended. */
+    async endDay(): Promise<string> {
+      const [{ day }] = await sql(`
+        update region
+        set clock_offset = japan_day_start(ops.today() + 1) + interval '1 hour' - clock_timestamp()
+        returning (ops.today() - 1)::text as day`);
+      return day;
+    },
   };
 }

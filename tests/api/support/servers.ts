@@ -35,6 +35,7 @@ export async function serveTwice(otherSettings: Settings = {}) {
     startSandbox({ ...otherSettings, DATABASE_URL }),
   ]);
   afterAll(() => other.stop());
+  await sandbox.endDay();
   const via = <C extends Caller>(turn: number, caller: C) =>
     at<C>([sandbox, other][turn % 2] as Sandbox, caller);
   return { sandbox, other, via };

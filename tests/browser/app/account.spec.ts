@@ -1,5 +1,6 @@
 import { accountRoutes } from '#contract/routes/account';
 import { expect, expectAccessible, test } from '../support/fixtures';
+import { plainStorage } from '../support/storage';
 import { newPin, resident } from './resident';
 import { buy, decideIdentity, operate, redeem, transfer } from './scene';
 
@@ -102,6 +103,7 @@ test('language and text size apply at once, and outlast a relaunch', async ({
   await me.tap('Back', /^Language/);
   await me.choose('日本語');
   await me.tap('戻る', '戻る');
+  await expect.poll(() => plainStorage(page)).toMatch(/language\W+ja\b/);
   await page.reload();
   await expect(me.text('残高')).toHaveCSS('font-size', '34px');
 });
@@ -123,9 +125,9 @@ test('Settings shows the terms and whom to call, and signing out ends the sign-i
   await me.sees('Sign out?');
   await me.tap('Sign out');
   await expect.poll(async () => (await member.api.send(accountRoutes.me)).status).toBe(401);
+  await expect.poll(() => plainStorage(page)).not.toContain(member.user.id);
   await page.reload();
   await expect(me.checkbox('I agree')).toBeVisible();
-  expect(await plainStorage(page)).not.toContain(member.user.id);
 });
 
 test('deleting needs a zero balance, and consent to give up coupons', async ({
@@ -206,11 +208,6 @@ test('new terms must be accepted, and a text that fits counts as read', async ({
   });
 });
 
-/** Everything that the page keeps, as text. The keychain's bytes are sealed, and come out as {}. */
-async function plainStorage(page): Promise<string> {
-  return JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
-}
-
 test('plain storage never holds a token, PIN, code or account number', async ({
   page,
   openApp,
@@ -226,6 +223,7 @@ test('plain storage never holds a token, PIN, code or account number', async ({
   const usedToken = await me.present();
   await redeem(await sandbox.store(), usedToken, 100);
   await me.tap('Done');
+  await expect.poll(() => plainStorage(page)).not.toContain('payCode');
   await page.reload();
   const liveToken = await me.present();
 

@@ -3,6 +3,7 @@ import { sandboxRoutes } from '#contract/routes/sandbox';
 import { formatClock } from '../../../src/utils/dates';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { loseNextReply } from '../support/network';
+import { plainStorage } from '../support/storage';
 import { resident } from './resident';
 import { balanceOf, redeem } from './scene';
 
@@ -171,7 +172,9 @@ test('a launch shows the last known balance and history before the server answer
   openApp,
 }) => {
   const me = resident(await openApp(member));
-  await me.sees('+¥3,000');
+  for (const saved of ['balanceTotal', 'receiptNo']) {
+    await expect.poll(() => plainStorage(page)).toContain(saved);
+  }
   await page.route(/\/(me|transactions)\b/, () => undefined);
   await page.reload();
   await expect(me.balance).toHaveText('¥3,000');

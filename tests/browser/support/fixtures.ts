@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import type { SignIn } from '#contract/routes/account';
+import { freePort } from '../../support/freePort';
 import { startSandbox, type Sandbox } from '../../support/sandbox';
 import { writeCameraVideo, type CodeFormat } from './cameraVideo';
 import { chromiumOptions } from './chromium';
@@ -36,7 +37,8 @@ interface TestFixtures {
 /* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from this pattern. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   sandbox: async ({}, use) => {
-    const sandbox = await startSandbox();
+    const sandbox = await startSandbox({ PORT: await freePort() });
+    await sandbox.endDay();
     await use(sandbox);
     await sandbox.stop();
   },

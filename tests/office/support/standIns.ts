@@ -11,15 +11,6 @@ interface Delivered {
 
 const portOf = (server) => (server.address() as AddressInfo).port;
 
-/** A port that was free a moment ago, for a server whose address others need before it starts. */
-export async function freePort(): Promise<string> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const port = portOf(server);
-  await once(server.close(), 'close');
-  return String(port);
-}
-
 export async function startMailServer() {
   const inbox: Delivered[] = [];
   const smtp = new SMTPServer({
