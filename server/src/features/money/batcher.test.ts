@@ -56,6 +56,17 @@ test('a rush goes in a few bounded batches at a time, in the order it came', asy
   expect(Object.keys(answers())).toEqual(items);
 });
 
+test('a crowd is split evenly, and whoever comes alone after it still leaves at once', async () => {
+  const { batches, submit } = batcherThat();
+  submit(...Array.from({ length: 60 }, (_, turn) => `member${turn}`));
+  await vi.runAllTimersAsync();
+  expect(batches.map((batch) => batch.length)).toEqual([20, 20, 20]);
+
+  submit('late');
+  await vi.advanceTimersByTimeAsync(0);
+  expect(batches.at(-1)).toEqual(['late']);
+});
+
 test('items with one key go one at a time, in order', async () => {
   const { batches, submit } = batcherThat();
   submit('a.1', 'a.2', 'b.1', 'a.3');

@@ -1,8 +1,12 @@
+import clamp from 'lodash/clamp.js';
 import { isPassing } from '../../db/passingErrors';
 import { Overloaded } from '../../refusal';
 
 const maxBatchesInFlight = 2;
 const maxBatchSize = 64;
+/** A batch has a fixed cost, so fewer than this are never split. */
+const minSplitSize = 8;
+const crowdDecayPerBatch = 0.99;
 const maxBusyPauseMs = 200;
 /** Shorter than a client's timeout, so that it hears a 503 rather than nothing. */
 const maxBusyWaitMs = 10_000;
@@ -26,6 +30,8 @@ export class Batcher<Item, Result extends { busy: boolean }> {
   private readonly behind = new Map<string, Waiting<Item, Result>[]>();
   private batchesInFlight = 0;
   private isScheduled = false;
+  /** The most keys that have lately been under way at once. */
+  private crowd = 0;
 
   /** `run` gives one result for each item, in order, and is safe to repeat. */
   constructor(private readonly run: (items: Item[]) => Promise<Result[]>) {}
@@ -57,11 +63,20 @@ export class Batcher<Item, Result extends { busy: boolean }> {
   private dispatch(): void {
     while (this.batchesInFlight < maxBatchesInFlight && this.ready.length > 0) {
       this.batchesInFlight += 1;
-      void this.send(this.ready.splice(0, maxBatchSize)).then(() => {
+      void this.send(this.ready.splice(0, this.nextBatchSize())).then(() => {
         this.batchesInFlight -= 1;
         this.dispatch();
       });
     }
+  }
+
+  /**
+   * An even share of the crowd for each batch in flight, and one for those being answered. After a
+   * large batch and a small one, this process and the database would each wait for the other.
+   */
+  private nextBatchSize(): number {
+    this.crowd = Math.max(this.behind.size, this.crowd * crowdDecayPerBatch);
+    return clamp(Math.ceil(this.crowd / (maxBatchesInFlight + 1)), minSplitSize, maxBatchSize);
   }
 
   private async send(batch: Waiting<Item, Result>[]): Promise<void> {
