@@ -17,15 +17,14 @@ begin
     ), p_now);
   elsif p_kind = 'transfer' then
     return book_transfers(p_requests, p_now);
+  elsif p_kind = 'coupon_purchase' then
+    return book_coupon_purchases(p_requests, p_now);
   end if;
 
   return array(
     select case p_kind
       when 'charge' then book_charge(caller_id, client_tx_id, (body -> 'amount')::integer, p_now)
       when 'return' then book_return(caller_id, client_tx_id, (body -> 'amount')::integer, p_now)
-      when 'coupon_purchase' then book_coupon_purchase(
-        caller_id, client_tx_id, (body ->> 'offerId')::uuid, (body -> 'quantity')::integer, p_now
-      )
       when 'pay_token' then issue_pay_token(caller_id, client_tx_id, (body -> 'useCoupons')::boolean, p_now)
     end
     from unnest(p_requests)
