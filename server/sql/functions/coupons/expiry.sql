@@ -4,13 +4,14 @@ create or replace function lapsed_coupons(p_today date) returns setof held_coupo
   where offer.use_end < p_today and coupon.remaining_value > 0
 $$;
 
--- The wallets are locked.
+-- The wallets are locked. The offset keeps this a look-up per member, whatever the statistics say.
 create or replace function expire_coupons_of(p_member_ids uuid[], p_now timestamptz) returns void
 language plpgsql as $$
 begin
   perform post_entries(array(
     select row(null, 'coupon', id, 'expired', offer_id, remaining_value)::ledger_move
-    from lapsed_coupons(japan_day(p_now)) where member_id = any (p_member_ids)
+    from unnest(p_member_ids) holder_id, lateral (select * from live_coupons(holder_id, '-infinity') offset 0) coupon
+    where use_end < japan_day(p_now) and remaining_value > 0
   ), p_now);
 end $$;
 

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { afterAll, expect, test } from 'vitest';
+import { serverPool } from '../../server/src/db/serverPool';
+import { buy, holdBank, pay, present } from './support/actions';
+import { accepted } from './support/replies';
+import { serve } from './support/servers';
+
+const sandbox = await serve();
+const [store, busyStore] = [await sandbox.store(), await sandbox.store()];
+const offer = await sandbox.offer({ storeIds: [store.id] });
+const busyOffer = await sandbox.offer({ stockTotal: 2_000 });
+
+// One connection, set up as the server's are, which keeps the plans that it makes.
+const pool = new pg.Pool({ ...serverPool, connectionString: sandbox.databaseUrl });
+const connection = await pool.connect();
+afterAll(() => Promise.all([connection.release(), pool.end()]));
+
+/** Rows and pages that this connection has read, from every table and index. */
+async function readSoFar(): Promise<number> {
+  const { rows } = await connection.query(`
+    select sum(pg_stat_get_xact_tuples_returned(oid) + pg_stat_get_xact_blocks_fetched(oid))::integer
+    from pg_class where relnamespace = 'public'::regnamespace`);
+  return rows[0].sum;
+}
+
+/** Goes through a new member's day, and gives how much each call read. */
+async function readsOfADay() {
+  const reads: Record<string, number> = {};
+
+  async function call(name: string, args: unknown[], label = name) {
+    const places = args.map((_, index) => `$${index + 1}`).join();
+    await connection.query('begin');
+    const before = await readSoFar();
+    const { rows } = await connection.query(`select * from ${name}(${places})`, args);
+    reads[label] = (await readSoFar()) - before;
+    await connection.query('commit');
+    return rows[0];
+  }
+
+  const requestsOf = (runner: string, caller: object) => async (kind: string, body: object) => {
+    const batch = JSON.stringify([{ ...caller, client_tx_id: randomUUID(), body }]);
+    const result = await call(runner, [kind, batch], kind);
+    expect(result, kind).toMatchObject({ busy: false, refusal: null });
+    return result.answer;
+  };
+
+  const [{ user }, { user: friend }] = await sandbox.members(2, 10_000);
+  const [signIn] = await sandbox.sql(
+    'select id as member_id, sign_in_id from members where id = $1',
+    [user.id],
+  );
+  const asMember = requestsOf('run_member_requests', signIn);
+  const asStore = requestsOf('run_store_requests', { key: store.apiKey });
+
+  await asMember('coupon_purchase', { offerId: offer.id, quantity: 1 });
+  await call('resolve_store', [user.id, store.storeCode, null]);
+  await asMember('payment', { storeCode: store.storeCode, amount: 200, couponAmount: 100 });
+  await call('look_up_recipient', [user.id, friend.memberNo]);
+  await asMember('transfer', { memberNo: friend.memberNo, amount: 100 });
+  await asMember('return', { amount: 100 });
+  const { transaction: charge } = await asMember('charge', { amount: 100 });
+  const { token } = await asMember('pay_token', { useCoupons: true });
+  const { transaction: payment } = await asStore('redemption', { token, amount: 100 });
+  await asStore('refund', { transactionId: payment.id });
+
+  await call('redemption_of', [token]);
+  await call('me', [user.id]);
+  await call('member_outcome', [user.id, charge.clientTxId]);
+  await call('abandon_member_request', [user.id, randomUUID()]);
+  await call('history', [user.id, null, null, 20]);
+  await call('held_coupons_page', [user.id, null, 20]);
+  await call('store_outcome', [store.id, payment.clientTxId]);
+  await call('store_day', [store.id, null, null, 20]);
+  return reads;
+}
+
+test('plans made while the region was empty read little more once it has grown', async () => {
+  // Its answers would lock wallets.
+  await holdBank(sandbox);
+  // Fresh statistics would replace the plans, and hide a bad one.
+  const tables = await sandbox.sql(`select tablename from pg_tables where schemaname = 'public'`);
+  for (const { tablename } of tables) {
+    await connection.query(`alter table ${tablename} set (autovacuum_enabled = off)`);
+  }
+  await readsOfADay();
+  await connection.query('analyze');
+  // A statement gets its lasting plan after five runs.
+  for (let turn = 0; turn < 6; turn++) await readsOfADay();
+  const whileEmpty = await readsOfADay();
+
+  const crowd = await sandbox.members(2_000, 5_000);
+  for (let first = 0; first < crowd.length; first += 100) {
+    const trading = crowd.slice(first, first + 100).map(async (member) => {
+      await accepted(buy(member, busyOffer));
+      await accepted(pay(member, busyStore, 100));
+      await present(member);
+    });
+    await Promise.all(trading);
+  }
+
+  // Deeper indexes cost a few pages more. A walk through a table costs thousands of rows.
+  const grown = Object.entries(await readsOfADay());
+  expect(grown.filter(([call, read]) => read > whileEmpty[call] + 500)).toEqual([]);
+});
