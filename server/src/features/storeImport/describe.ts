@@ -1,7 +1,10 @@
+import partition from 'lodash/partition.js';
 import type { ImportPlan } from './plan';
 import type { Remark, StoreList } from './storeList';
 
 const maxRemarksShown = 50;
+/** These decide where money goes. */
+const moneyFields = ['account', 'jpqrId'];
 
 export function describeColumns({ sheet, header, columns, stores }: StoreList): string[] {
   const mapped = new Set(columns.values());
@@ -20,10 +23,10 @@ export function describeColumns({ sheet, header, columns, stores }: StoreList): 
   ];
 }
 
-export function describeRemarks(remarks: Remark[]): string[] {
-  const more = remarks.length - maxRemarksShown;
+export function describeRemarks(remarks: Remark[], max = maxRemarksShown): string[] {
+  const more = remarks.length - max;
   return [
-    ...remarks.slice(0, maxRemarksShown).map(({ row, text }) => `Row ${row} ${text}`),
+    ...remarks.slice(0, max).map(({ row, text }) => `Row ${row} ${text}`),
     ...(more > 0 ? [`…and ${more} more rows`] : []),
   ];
 }
@@ -33,11 +36,16 @@ export function describePlan(plan: ImportPlan): string[] {
   const { added, changed, unchanged, unlisted, notes } = plan;
   const changes = changed.map(({ row, store, fields }) => ({
     row,
+    fields,
     text: `changes ${store.name} (${store.storeCode}): ${fields.join(', ')}`,
   }));
+  const [moneyChanges, otherChanges] = partition(changes, ({ fields }) =>
+    fields.some((field) => moneyFields.includes(field)),
+  );
   return [
     ...describeRemarks(notes),
-    ...describeRemarks(changes),
+    ...describeRemarks(otherChanges),
+    ...describeRemarks(moneyChanges, Infinity),
     `${added.length} added, ${changed.length} changed, ${unchanged} unchanged.`,
     ...(unlisted > 0 ? [`Stores that are not in this list stay as they are: ${unlisted}.`] : []),
   ];

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { describePlan } from './describe';
 import { planImport } from './plan';
 
 const fishmonger = { id: 'f', storeCode: 'A-01', name: '魚辰', address: '本町1-2', jpqrId: '1' };
@@ -12,6 +13,7 @@ const remark = (row, words) => [{ row, text: expect.stringContaining(words) }];
 
 test.each([
   ['its code, however typed', { storeCode: 'a01', name: '新しい魚辰' }],
+  ['its code, with a new JPQR id', { storeCode: 'A-01', name: '魚辰', jpqrId: '2' }],
   ['its JPQR id', { jpqrId: '1', name: '新しい魚辰' }],
   ['its name and address, at any width', { name: '魚 辰', address: '本町１−２' }],
   ['its name, in a list with no places', { name: '魚辰', note: '日曜休み' }],
@@ -39,6 +41,7 @@ test('the same store twice is imported once, unless the two rows disagree', () =
 test.each([
   ['another code for a known store', [{ storeCode: '1', name: '魚辰' }], 'its code is A-01'],
   ["another store's JPQR id", [{ storeCode: 'B', name: '花屋', jpqrId: '1' }], 'JPQR id of 魚辰'],
+  ['a namesake with another JPQR id', [{ name: '魚辰', jpqrId: '2' }], 'another JPQR id than 魚辰'],
 ])('%s is a problem', (_, rows, words) => {
   expect(plan(rows).problems).toEqual(remark(2, words));
 });
@@ -56,4 +59,17 @@ test('two rows that mean one known store in different ways are a problem', () =>
     { jpqrId: '1', name: '魚辰 本店' },
   ];
   expect(plan(rows).problems).toEqual(remark(3, 'same store as an earlier row'));
+});
+
+test('a changed payout account is named, however many other rows change', () => {
+  const known = Array.from({ length: 200 }, (_, at) => ({
+    ...fishmonger,
+    storeCode: `S${at}`,
+    jpqrId: `${at}`,
+  }));
+  const rows = known.map(({ storeCode, name }) => ({ storeCode, name, note: '日曜休み' }));
+  Object.assign(rows[150], { account: { accountNumber: '7654321' } });
+  const lines = describePlan(plan(rows, known));
+  expect(lines).toContain('Row 152 changes 魚辰 (S150): note, account');
+  expect(lines).toContain('…and 149 more rows');
 });

@@ -107,6 +107,10 @@ function findConflict(
   if (store && details.storeCode && codeKey(details.storeCode) !== codeKey(store.storeCode)) {
     return `gives ${store.name} the code ${details.storeCode}, but its code is ${store.storeCode}`;
   }
+  // Only a code shows that this is the same store with a new sticker, and not another branch.
+  if (!details.storeCode && details.jpqrId && store?.jpqrId && store.jpqrId !== details.jpqrId) {
+    return `has another JPQR id than ${store.name} (${store.storeCode}). Give its store code, or a new branch its own address`;
+  }
   if (jpqrHolder && jpqrHolder !== store) {
     return `has the JPQR id of ${jpqrHolder.name} (${jpqrHolder.storeCode})`;
   }
