@@ -54,6 +54,24 @@ describe('the terms', () => {
       onboardingState: 'active',
     });
   });
+
+  test('that were accepted stay as they are, even once everyone has moved on', async () => {
+    const member = await sandbox.member();
+    for (const version of ['third', 'fourth']) {
+      await sandbox.sql(`insert into terms (version, text) values ($1, '規約')`, [version]);
+      await accepted(acceptTerms(member, version));
+    }
+    for (const change of [`update terms set text = '別の規約'`, 'delete from terms']) {
+      await expect(sandbox.sql(`${change} where version = 'third'`)).rejects.toThrow(
+        'have accepted',
+      );
+    }
+
+    await sandbox.sql(`insert into terms values ('draft', '案', null, '2999-01-01')`);
+    expect(await sandbox.sql(`delete from terms where version = 'draft' returning text`)).toEqual([
+      { text: '案' },
+    ]);
+  });
 });
 
 describe('an identity', () => {

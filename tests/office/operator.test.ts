@@ -5,6 +5,8 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { email, phone } from '#contract/fields';
 import { accountRoutes } from '#contract/routes/account';
 import { merchantRoutes } from '#contract/routes/merchant';
+import { link } from '../api/support/onboarding';
+import { accepted } from '../api/support/replies';
 import { startSandbox, type Sandbox } from '../support/sandbox';
 import { documentedSql, fromManual, sampleMember, sampleStore } from './support/manual';
 import { buyCoupons, officeAt, pay, photo } from './support/office';
@@ -110,6 +112,20 @@ describe("an operator's action is logged, and reaches the phone", () => {
     ]);
   });
 
+  test('a new name, which the next bank link is made in', async () => {
+    const member = await sandbox.member();
+    const hears = await listen(member.accessToken);
+    const typed = { '鈴木 花子': ' 鈴木　花子', 'スズキ ハナコ': 'すずき　ﾊﾅｺ' };
+    const { identity } = await hears('account.updated', () => actOn(member, 'change_name', typed));
+    expect(identity).toMatchObject({ fullName: '鈴木 花子', kanaName: 'スズキ ハナコ' });
+    expect(await logOf(member)).toMatchObject([
+      { details: { to: ['鈴木 花子', 'スズキ ハナコ'] } },
+    ]);
+
+    const { bankAccount, pendingBankAccount } = await accepted(link(member, { pin: member.pin }));
+    expect((pendingBankAccount ?? bankAccount).holderName).toBe('スズキ ハナコ');
+  });
+
   test('a correction', async () => {
     const member = await sandbox.member(100);
     const hears = await listen(member.accessToken);
@@ -168,6 +184,8 @@ test('a namesake is flagged, and is not approved until the operator rules on it'
     { is_possible_duplicate: true, namesakes: first.user.memberNo },
   ]);
   await expect(actOn(second, 'approve_identity')).rejects.toThrow(first.user.memberNo);
+  const neverApproved = { 87654321: (await applicant('ウエダ タロウ')).user.memberNo };
+  await expect(actOn(second, 'same_person_as', neverApproved)).rejects.toThrow('never approved');
 
   await actOn(second, 'same_person_as', { 87654321: first.user.memberNo });
   const people = 'select distinct person_id from members where id in ($1, $2)';
@@ -190,6 +208,7 @@ test('a mistake gets a message that says what is wrong, and changes nothing', as
     [`select ops.correct_balance('${no}', -1, 'x')`, 'The balance is only 0 yen'],
     [`select ops.change_contact('${no}', '03-1234-5678', 'x')`, 'not a Japanese mobile number'],
     [`select ops.change_contact('${no}', '${other.user.phone}', 'x')`, 'belongs to member'],
+    [`select ops.change_name('${no}', '鈴木 花子', '鈴木', 'x')`, 'its reading in kana'],
     [`select ops.issue_store_key('nope')`, 'No store has the code nope'],
     [`insert into ops.stores (name, acceptance) values ('x', 'y')`, 'acceptance is own or network'],
     [`update ops.payout_accounts set account_number = '123'`, 'an account number has 7 digits'],

@@ -9,5 +9,5 @@ export const serverPool = {
   idleTimeoutMillis: 300_000,
   connectionTimeoutMillis: 10_000,
   lock_timeout: 3_000,
-  onConnect: (client: ClientBase) => client.query(plannerSettings),
+  onConnect: (client: ClientBase): Promise<unknown> => client.query(plannerSettings),
 };

@@ -30,11 +30,14 @@ execute function announce_terms();
 create or replace function guard_accepted_terms() returns trigger language plpgsql security definer
 set search_path = public, pg_temp as $$
 begin
-  if exists (select from members where terms_version_accepted = old.version) then
+  -- A member's row names only the last version that they accepted.
+  if exists (
+    select from members join terms on version = terms_version_accepted where published_at >= old.published_at
+  ) then
     raise check_violation using message = 'Members have accepted these terms; publish a new version instead';
   end if;
-  return new;
+  return coalesce(new, old);
 end $$;
 
-create or replace trigger guard_accepted_terms before update on terms
+create or replace trigger guard_accepted_terms before update or delete on terms
 for each row execute function guard_accepted_terms();

@@ -19,18 +19,22 @@ declare
   v_namesakes text := (
     select string_agg(namesake_no, ', ') from ops.namesakes(member_no) where kyc_status = 'approved'
   );
+  v_earlier_id uuid := case when same_person_as is not null then (member_numbered(same_person_as)).id end;
 begin
-  if v_namesakes is not null and same_person_as is null and different_person is not true then
+  -- An account that was never approved was never linked to that person's earlier ones.
+  if v_earlier_id is not null
+     and not exists (select from identities where member_id = v_earlier_id and kyc_status = 'approved') then
+    perform refuse(refusal('INVALID_REQUEST'), format(
+      'Member %s was never approved. Name an account of this person that was', same_person_as
+    ));
+  elsif v_namesakes is not null and same_person_as is null and different_person is not true then
     perform refuse(refusal('INVALID_REQUEST'), format(
       'Member %s has the same name and birth date. Add same_person_as => ''%s'', or different_person => true',
       v_namesakes, left(v_namesakes, 8)
     ));
   end if;
 
-  perform decide_identity(
-    v_member.id, 'approved', null,
-    case when same_person_as is not null then (member_numbered(same_person_as)).id end
-  );
+  perform decide_identity(v_member.id, 'approved', null, v_earlier_id);
   perform log_action('approve_identity', v_member.member_no, jsonb_strip_nulls(
     jsonb_build_object('namesakes', v_namesakes, 'same_person_as', same_person_as)
   ));
@@ -45,6 +49,30 @@ begin
   perform decide_identity(v_member.id, 'rejected', reason);
   perform log_action('reject_identity', v_member.member_no, require_reason(reason));
   return 'Rejected';
+end $$;
+
+-- After a marriage, say. A bank links only an account that is held in the verified kana name.
+create or replace function ops.change_name(member_no text, full_name text, kana_name text, reason text)
+returns text language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  v_member members := require_member((member_numbered(member_no)).id);
+  v_full_name text := single_spaced(full_name);
+  v_kana_name text := single_spaced(as_katakana(kana_name));
+  v_old identities;
+begin
+  select * into v_old from identities where member_id = v_member.id and kyc_status = 'approved' for update;
+  if not found then
+    perform refuse(refusal('NOT_FOUND'), 'This member has no approved identity');
+  elsif (v_full_name <> '' and v_kana_name ~ '^[ァ-ヶ][ァ-ヶー・ ]*$') is not true then
+    perform refuse(refusal('INVALID_REQUEST'), 'Give the full name, and its reading in kana');
+  end if;
+
+  perform log_action('change_name', v_member.member_no, require_reason(reason) || jsonb_build_object(
+    'from', array[v_old.full_name, v_old.kana_name], 'to', array[v_full_name, v_kana_name]
+  ));
+  update identities set full_name = v_full_name, kana_name = v_kana_name where member_id = v_member.id;
+  perform announce('account.updated', v_member.id);
+  return 'Changed';
 end $$;
 
 -- The photo stays encrypted: only `qrpay kyc photo`, which has the key, can open it.

@@ -1,12 +1,6 @@
 -- Folds width, case, spaces, and hiragana into katakana.
 create or replace function search_key(p_text text) returns text language sql immutable as $$
-  select translate(
-    lower(regexp_replace(normalize(p_text, nfkc), '\s', '', 'g')),
-    'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねの'
-      'はばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろゎわゐゑをんゔゕゖゝゞ',
-    'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノ'
-      'ハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロヮワヰヱヲンヴヵヶヽヾ'
-  )
+  select lower(regexp_replace(as_katakana(p_text), '\s', '', 'g'))
 $$;
 
 -- Search works on pieces of text of these sizes. Many Japanese words are one or two characters, and
