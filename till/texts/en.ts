@@ -16,7 +16,6 @@ const refundRefusals: Explanations = {
     "The refund does not fit in the customer's wallet. Ask them to spend some of their balance, or return some to their bank, and then refund again.",
   MEMBER_NOT_FOUND:
     "The customer has deleted their account. Ask them to call the wallet's support desk with the receipt number.",
-  ALREADY_REFUNDED: 'This payment was already refunded.',
   ABANDONED: 'The refund did not reach the server and was cancelled. Try again.',
 };
 
@@ -87,6 +86,10 @@ export const en = {
     checkingHelp: 'Do not take the payment another way or repeat it. The result will appear here.',
     paid: 'Payment complete',
     refunded: 'Refund complete',
+    alreadyRefunded: {
+      title: 'Already refunded',
+      body: 'The customer has this payment back. Do not refund it another way.',
+    },
     failed: { payment: 'Not paid', refund: 'Not refunded' },
     nothingMoved: 'No money moved.',
     refusals: { payment: paymentRefusals, refund: refundRefusals },

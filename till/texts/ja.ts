@@ -67,6 +67,10 @@ export const ja: typeof en = {
     checkingHelp: '結果が出るまで、やり直しや別の方法でのお会計はしないでください。',
     paid: '支払い完了',
     refunded: '返金完了',
+    alreadyRefunded: {
+      title: 'すでに返金済みです',
+      body: 'この支払いはお客さまに戻っています。現金などで重ねて返金しないでください。',
+    },
     failed: { payment: '支払われていません', refund: '返金されていません' },
     nothingMoved: 'お金は動いていません。',
     refusals: {
@@ -84,7 +88,6 @@ export const ja: typeof en = {
           '返金すると、お客さまの残高が上限を超えます。残高を使うか口座に戻すようご案内し、そのあとでもう一度返金してください。',
         MEMBER_NOT_FOUND:
           'お客さまは退会済みです。レシート番号を添えてサポート窓口に連絡するよう、ご案内ください。',
-        ALREADY_REFUNDED: 'この支払いは、すでに返金済みです。',
         ABANDONED: 'サーバーに届かなかったため、取り消しました。もう一度お試しください。',
       },
     },

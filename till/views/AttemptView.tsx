@@ -43,6 +43,8 @@ export const AttemptView = observer(function AttemptView({ attempt, counter }: P
       return <Completed payment={attempt.transaction} onDone={() => counter.attempts.dismiss()} />;
     case 'refused': {
       const { code } = attempt.refusal;
+      if (code === 'ALREADY_REFUNDED')
+        return <AlreadyRefunded attempt={attempt} counter={counter} />;
       const reason = words.refusals[attempt.kind][code] ?? words.otherRefusal(code);
       return <Failed attempt={attempt} counter={counter} reason={reason} />;
     }
@@ -84,6 +86,26 @@ const Completed = observer(function Completed(props: {
         </WavePanel>
       )}
       <PaymentFacts payment={payment} />
+    </Screen>
+  );
+});
+
+/** Not shown as a failure, or the attendant might hand over cash as well. */
+const AlreadyRefunded = observer(function AlreadyRefunded({ attempt, counter }: Props) {
+  const words = texts().result;
+  const dismiss = (): void => counter.attempts.dismiss();
+  useEnterKey(dismiss);
+  return (
+    <Screen
+      footer={
+        <TapGuard>
+          <Button label={words.done} onPress={dismiss} />
+        </TapGuard>
+      }
+    >
+      <Status announced icon="cash-refund" tone="quiet" {...words.alreadyRefunded}>
+        <Amount yen={attempt.amount} size={44} color="quiet" />
+      </Status>
     </Screen>
   );
 });

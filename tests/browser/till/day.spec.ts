@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '#contract/routes/account';
+import { merchantRoutes } from '#contract/routes/merchant';
 import { moneyRoutes } from '#contract/routes/money';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { blockSocket, loseNextReply } from '../support/network';
@@ -59,12 +61,14 @@ test('older pages and earlier days are listed, and are not announced as new', as
 
 test.describe('a refund', () => {
   let member;
+  let store;
+  let payment;
   let payer;
   test.beforeEach(async ({ page, sandbox }) => {
-    const store = await sandbox.store();
+    store = await sandbox.store();
     member = await sandbox.member(1_200);
     payer = customer(member);
-    await payer.payBySticker(store, 1_200);
+    payment = await payer.payBySticker(store, 1_200);
     await openTill(page, store);
   });
 
@@ -81,6 +85,17 @@ test.describe('a refund', () => {
     await expect(page.getByRole('alert')).toHaveText('Refund complete−¥1,200');
     await expect(page.getByRole('listitem')).toContainText('Refunded');
     await expect(page.getByTestId('day-total')).toHaveText('0 payments¥0');
+    expect(await payer.balance()).toBe(1_200);
+  });
+
+  test('that another till made first is not shown as a failure', async ({ page }) => {
+    await button(page, 'Refund').click();
+    await store.api.ok(merchantRoutes.refund, {
+      body: { clientTxId: randomUUID(), transactionId: payment.id },
+    });
+    await button(page, 'Refund ¥1,200').click();
+    await expect(page.getByRole('alert')).toHaveText(/^Already refunded¥1,200/);
+    await expectAccessible(page);
     expect(await payer.balance()).toBe(1_200);
   });
 
