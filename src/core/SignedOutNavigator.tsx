@@ -8,7 +8,7 @@ import { Navigator, Stack } from './Navigator';
 export const SignedOutNavigator = observer(function SignedOutNavigator() {
   const { preferences, session } = useAppModules();
   const reason = session.signOutReason;
-  const hasAccepted = preferences.choices.termsVersion !== null || reason === 'ended';
+  const hasAccepted = reason ? reason === 'ended' : preferences.choices.termsVersion !== null;
   return (
     <Navigator key={reason} initial={[hasAccepted ? 'SignIn' : 'Welcome']}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -60,10 +60,10 @@ export function startMember(
   void history.restore();
   void member.refresh();
   void attempt.restore();
-  const stops = [live.watch(createSockets(serverUrl)), payCode.watch()];
+  const stops = [live.watch(createSockets(serverUrl)), payCode.watch(), history.watch(member)];
   return {
     modules: {
-      account: new Account(member, session, preferences),
+      account: new Account(member, session),
       attempt,
       coupons: new Coupons(call, connection.clock),
       history,
@@ -78,6 +78,8 @@ export function startMember(
       if (session.tokens !== null) return;
       member.forget();
       history.forget();
+      // Whoever signs in next on this phone has not read them.
+      void preferences.choose({ termsVersion: null });
     },
   };
 }

@@ -9,9 +9,12 @@ export function sleep(ms: number): Promise<void> {
 
 /** The server's time of day, carried forward from the last time that the server told it. */
 export class ServerClock {
+  /** Until then, it goes by the phone's date. */
+  isSet = false;
   private offsetMs = Date.now() - elapsedMs();
 
   set(serverTime: string): void {
+    this.isSet = true;
     this.offsetMs = Date.parse(serverTime) - elapsedMs();
   }
 

@@ -126,6 +126,14 @@ export class MoneyAttempt {
     }
   }
 
+  /** The outcome on screen may have changed unheard, as when a store has refunded it. */
+  async recheck(): Promise<void> {
+    if (this.current.state !== 'answered') return;
+    const params = { clientTxId: this.current.transaction.id };
+    const reply = await this.call(moneyRoutes.transaction, { params });
+    if (reply.kind === 'ok') this.hear(reply.answer);
+  }
+
   dismiss(): void {
     if ('transaction' in this.current) this.become({ state: 'idle' });
   }

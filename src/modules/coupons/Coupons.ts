@@ -10,6 +10,7 @@ import { PagedList } from '../loading';
 const stockRefreshMs = 30_000;
 /** Asks just after a sale opens or ends, so that the server's answer has changed. */
 const boundaryMarginMs = 200;
+const retryMs = 1_000;
 
 export class Coupons {
   readonly offers: PagedList<CouponOffer>;
@@ -41,10 +42,10 @@ export class Coupons {
   /** Keeps badges and stock true until stopped. The status itself is always the server's word. */
   watchOffers(): () => void {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    // Runs again whenever the offers have been read.
+    // Runs again whenever the offers have been read, or could not be.
     const stop = autorun(() => {
       clearTimeout(timer);
-      timer = setTimeout(() => void this.offers.refresh(), this.msUntilNextChange());
+      timer = setTimeout(() => void this.offers.refresh(), this.msUntilNextRead());
     });
     return () => {
       stop();
@@ -52,11 +53,14 @@ export class Coupons {
     };
   }
 
-  private msUntilNextChange(): number {
+  private msUntilNextRead(): number {
+    const { failures } = this.offers;
+    // Random, because every waiting phone asks in the second that a sale opens.
+    const retries = failures > 0 ? [retryMs * (1 + Math.random() * failures)] : [];
     const waits = this.offers.items
       .flatMap(({ saleStart, saleEnd }) => [saleStart, saleEnd])
       .map((boundary) => msBetween(this.clock.nowMs(), boundary) + boundaryMarginMs);
-    return Math.min(stockRefreshMs, ...waits.filter((ms) => ms > 0));
+    return Math.min(stockRefreshMs, ...retries, ...waits.filter((ms) => ms > 0));
   }
 }
 

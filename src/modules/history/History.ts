@@ -1,9 +1,10 @@
-import { makeAutoObservable } from 'mobx';
+import { makeAutoObservable, reaction } from 'mobx';
 import type { Outcome, Transaction, TransactionType } from '#contract/entities';
 import { moneyRoutes } from '#contract/routes/money';
 import type { Call } from '../../services/http';
 import { SavedCopy } from '../../services/SavedCopy';
 import { PagedList, Remote } from '../loading';
+import type { Member } from '../member';
 
 const typesByFilter = {
   all: undefined,
@@ -30,11 +31,7 @@ export class History {
     private readonly call: Call,
   ) {
     this.recentCopy = new SavedCopy('recent', memberId);
-    this.recent = new PagedList(async () => {
-      const reply = await call(moneyRoutes.history, { query: { limit: recentCount } });
-      if (reply.kind === 'ok') this.recentCopy.write(reply.answer.items);
-      return reply;
-    });
+    this.recent = new PagedList(() => call(moneyRoutes.history, { query: { limit: recentCount } }));
     this.list = new PagedList((cursor) =>
       call(moneyRoutes.history, { query: { cursor, type: typesByFilter[this.filter]?.join() } }),
     );
@@ -43,6 +40,23 @@ export class History {
 
   async restore(): Promise<void> {
     this.recent.assume((await this.recentCopy.read()) ?? []);
+  }
+
+  /** Keeps the recent entries and their copy in step with the balance, whatever screen is open. */
+  watch(member: Member): () => void {
+    const { recent } = this;
+    const stops = [
+      reaction(
+        () => member.revision,
+        () => void recent.refresh(),
+        { fireImmediately: true },
+      ),
+      reaction(
+        () => recent.items,
+        (items) => void (recent.state === 'ready' && this.recentCopy.write(items)),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
   }
 
   forget(): void {

@@ -61,7 +61,7 @@ export class LiveUpdates {
       }),
       reaction(
         () => connection.isOnline && connection.isForeground,
-        (isBack) => void (isBack && member.catchUp()),
+        (isBack) => void (isBack && this.catchUp()),
       ),
       reaction(
         () => member.known?.me.latestRedemption,
@@ -76,9 +76,13 @@ export class LiveUpdates {
     };
   }
 
+  private async catchUp(): Promise<void> {
+    await Promise.all([this.parts.member.catchUp(), this.parts.attempt.recheck()]);
+  }
+
   private setConnected(isConnected: boolean): void {
     this.isConnected = isConnected;
-    void (isConnected ? this.parts.member.catchUp() : this.parts.connection.check());
+    void (isConnected ? this.catchUp() : this.parts.connection.check());
   }
 
   private takeChange(outcome: Outcome): void {

@@ -7,6 +7,8 @@ export class PagedList<Item extends { id: string }> {
   items: Item[] = [];
   state: 'loading' | 'ready' | 'failed' = 'loading';
   more: 'idle' | 'loading' | 'failed' = 'idle';
+  /** Refreshes that have failed in a row. The rows shown meanwhile may be out of date. */
+  failures = 0;
   private nextCursor: string | null = null;
   private latestRequest = 0;
 
@@ -30,6 +32,7 @@ export class PagedList<Item extends { id: string }> {
     const reply = await this.fetchPage();
     runInAction(() => {
       if (request !== this.latestRequest) return;
+      this.failures = reply.kind === 'ok' ? 0 : this.failures + 1;
       if (reply.kind === 'ok') this.takeFirstPage(reply.answer);
       else if (this.state === 'loading') this.state = 'failed';
     });

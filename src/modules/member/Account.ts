@@ -2,7 +2,6 @@ import type { Me } from '#contract/entities';
 import { accountRoutes } from '#contract/routes/account';
 import type { RouteRequest } from '#contract/routes/route';
 import type { Failure, Reply } from '../../services/http';
-import type { Preferences } from '../preferences';
 import type { Session } from '../session';
 import type { Member } from './Member';
 
@@ -19,7 +18,6 @@ export class Account {
   constructor(
     private readonly member: Member,
     private readonly session: Session,
-    private readonly preferences: Preferences,
   ) {}
 
   setPin(pin: string, currentPin?: string): Promise<Failure | null> {
@@ -46,7 +44,6 @@ export class Account {
     const body = { pin, forfeitCoupons };
     const reply = await this.session.call(accountRoutes.deleteAccount, { body });
     if (reply.kind !== 'ok') return reply;
-    void this.preferences.choose({ termsVersion: null });
     this.session.signOut('deleted');
     return null;
   }

@@ -36,6 +36,21 @@ test('a limit says which, and what is left of it', () => {
   });
 });
 
+test.each(['ja', 'en'] as const)('nothing left is never said as "up to 0", in %s', (language) => {
+  const spent = [
+    ...['balance', 'daily_transfer', 'coupon_per_user'].map((reason) => ({
+      code: 'LIMIT_EXCEEDED',
+      reason,
+    })),
+    { code: 'COUPON_UNAVAILABLE' },
+    { code: 'INVALID_CODE', reason: 'wrong' },
+  ];
+  for (const refusal of spent) {
+    const { body } = explained({ ...refusal, limit: 5, remaining: 0, triesLeft: 0 }, language);
+    expect(body).not.toContain('0');
+  }
+});
+
 test('a code or a reason from a newer server still gets a message', () => {
   expect(explained({ code: 'NEW_CODE' }).title).toBe("That couldn't be done");
   expect(explained({ code: 'NOT_ON_SALE', reason: 'lottery' }).title).toBe(

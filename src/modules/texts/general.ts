@@ -49,7 +49,7 @@ export const general = bilingual({
     processing: '処理中',
     loadFailed: {
       title: '読み込めませんでした',
-      body: '通信状況を確かめて、もう一度お試しください。',
+      body: '通信状況をお確かめください。',
     },
     offline: 'オフラインです。お金の操作はできません。',
     otherLanguage: 'English',

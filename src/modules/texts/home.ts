@@ -31,6 +31,7 @@ export const home = bilingual({
     },
     seeProgress: 'See progress',
     recent: 'Recent activity',
+    recentOutdated: 'This list could not be updated. Newer activity may be missing.',
     seeAll: 'See all',
   },
   ja: {
@@ -62,6 +63,7 @@ export const home = bilingual({
     },
     seeProgress: '状況を見る',
     recent: '最近のお取引',
+    recentOutdated: '更新できませんでした。新しいお取引が表示されていないことがあります。',
     seeAll: 'すべて見る',
   },
 });

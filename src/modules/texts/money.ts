@@ -16,7 +16,9 @@ export const money = bilingual({
       title: 'Charge',
       from: 'From',
       hint: (balance: number, max: number) =>
-        `Balance ${yen(balance)}. You can charge up to ${yen(max)} now.`,
+        max > 0
+          ? `Balance ${yen(balance)}. You can charge up to ${yen(max)} now.`
+          : `Balance ${yen(balance)}. Your wallet is full.`,
       confirm: 'Confirm',
     },
     return: {
@@ -68,7 +70,10 @@ export const money = bilingual({
     charge: {
       title: 'チャージ',
       from: '引き落とし口座',
-      hint: (balance, max) => `残高 ${yen(balance)}。今回は ${yen(max)} までチャージできます。`,
+      hint: (balance, max) =>
+        max > 0
+          ? `残高 ${yen(balance)}。今回は ${yen(max)} までチャージできます。`
+          : `残高 ${yen(balance)}。上限に達しているため、チャージできません。`,
       confirm: 'チャージする',
     },
     return: {

@@ -21,7 +21,7 @@ export const BalancePanel = observer(function BalancePanel() {
         {home.balance}
       </Text>
       <Amount testID="balance" yen={balanceTotal} size={56} color="onPanel" align="left" />
-      {!connection.isOnline && member.known && (
+      {(!connection.isOnline || member.hasFailed) && member.known && (
         <Note
           icon="clock-outline"
           text={home.asOf(formatShortDateTime(member.known.asOfMs, language))}

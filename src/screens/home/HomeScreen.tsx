@@ -27,7 +27,6 @@ export const HomeScreen = observer(function HomeScreen() {
   const { open } = useNextStep();
   const pull = usePull(member, history.recent, coupons.held);
   const ref = useScrollToNewBalance(member.me.wallet.balanceTotal);
-  useFresh(history.recent);
   useFresh(coupons.held);
   return (
     <Screen
@@ -91,7 +90,7 @@ const Notices = observer(function Notices() {
 });
 
 const Recent = observer(function Recent() {
-  const { home, history: texts } = useTexts();
+  const { general, home, history: texts } = useTexts();
   const { recent } = useMemberModules().history;
   const stack = useStack();
   return (
@@ -102,6 +101,16 @@ const Recent = observer(function Recent() {
         </Text>
         <Button variant="plain" label={home.seeAll} onPress={() => stack.navigate('History')} />
       </View>
+      {recent.items.length > 0 && recent.failures > 0 && (
+        <View style={styles.outdated}>
+          <Notice
+            tone="quiet"
+            icon="cloud-off-outline"
+            body={home.recentOutdated}
+            action={{ label: general.tryAgain, onPress: () => void recent.refresh() }}
+          />
+        </View>
+      )}
       {recent.items.length > 0 ? (
         <RowCard>
           {recent.items.map((transaction) => (
@@ -129,5 +138,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginRight: -space.m,
   },
+  outdated: { marginBottom: space.s },
   shrinks: { flexShrink: 1 },
 });

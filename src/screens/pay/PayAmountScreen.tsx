@@ -19,10 +19,11 @@ import { Party } from '../parts/Party';
 import type { RouteProps } from '../routes';
 
 /** How much of the price comes from coupons: all that can, none, or what the payer typed. */
-type Share = { kind: 'all' | 'none' } | { kind: 'typed'; typed: string };
+type Share = { kind: 'all' } | { kind: 'none' } | { kind: 'typed'; typed: string };
 
 function shareInYen(share: Share, max: number): number | null {
-  if (share.kind !== 'typed') return share.kind === 'all' ? max : 0;
+  if (max === 0 || share.kind === 'none') return 0;
+  if (share.kind === 'all') return max;
   const read = readYen(share.typed);
   return read.kind === 'amount' && read.yen <= max ? read.yen : null;
 }

@@ -3,17 +3,51 @@ import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '#contract/entities';
 import { useAnnouncement } from '../../components/accessibility';
 import { Amount } from '../../components/Amount';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Fact } from '../../components/Row';
+import { Status } from '../../components/Status';
 import { Text } from '../../components/Text';
 import { space, useTheme } from '../../components/theme';
 import { Tick } from '../../components/Tick';
 import { WavePanel } from '../../components/WavePanel';
 import { useTexts } from '../../modules/texts';
 import { useAppModules } from '../../modules/wiring';
-import { formatClock } from '../../utils/dates';
+import { formatClock, msBetween } from '../../utils/dates';
 import { formatYen } from '../../utils/yen';
 
-/** What the attendant reads. The tick and the clock move, so a screenshot cannot pass for it. */
+/** After this, a screen that was left open must not pass for a new payment. */
+const freshForMs = 15 * 60_000;
+
 export function PaymentComplete({ transaction }: { transaction: Transaction }): ReactElement {
+  const { history, result } = useTexts();
+  const { clock } = useAppModules().connection;
+  const nowMs = useServerSecond();
+  if (!clock.isSet || msBetween(transaction.createdAt, nowMs) < freshForMs) {
+    return <LiveReceipt transaction={transaction} nowMs={nowMs} />;
+  }
+  return (
+    <>
+      <Notice announced tone="quiet" icon="history" title={history.detail.past} />
+      <Status icon="storefront-outline" tone="quiet" title={result.completed.payment}>
+        <Amount yen={transaction.amount} size={44} />
+        <Text centered>{transaction.storeName}</Text>
+      </Status>
+      <Card>
+        <Fact label={history.detail.receiptNo}>{transaction.receiptNo}</Fact>
+      </Card>
+    </>
+  );
+}
+
+/** What the attendant reads. The tick and the clock move, so a screenshot cannot pass for it. */
+function LiveReceipt({
+  transaction,
+  nowMs,
+}: {
+  transaction: Transaction;
+  nowMs: number;
+}): ReactElement {
   const { history, result } = useTexts();
   const { isCramped } = useTheme();
   const { amount, storeName, receiptNo } = transaction;
@@ -32,7 +66,7 @@ export function PaymentComplete({ transaction }: { transaction: Transaction }): 
           </Text>
         </View>
         <View style={styles.proofs}>
-          <Proof label={result.timeNow} value={useRunningClock()} testID="running-clock" />
+          <Proof label={result.timeNow} value={formatClock(nowMs)} testID="running-clock" />
           <Proof label={history.detail.receiptNo} value={receiptNo ?? ''} testID="receipt-no" />
         </View>
       </WavePanel>
@@ -65,14 +99,15 @@ function Proof({
 }
 
 const clockRedrawMs = 250;
+const wholeSecond = (ms: number): number => ms - (ms % 1_000);
 
 /** The server's time, which is also the till's, whatever the phone's own clock says. */
-function useRunningClock(): string {
+function useServerSecond(): number {
   const { connection } = useAppModules();
-  const [time, setTime] = useState(() => formatClock(connection.clock.nowMs()));
+  const [time, setTime] = useState(() => wholeSecond(connection.clock.nowMs()));
   useEffect(() => {
     void connection.check();
-    const timer = setInterval(() => setTime(formatClock(connection.clock.nowMs())), clockRedrawMs);
+    const timer = setInterval(() => setTime(wholeSecond(connection.clock.nowMs())), clockRedrawMs);
     return () => clearInterval(timer);
   }, [connection]);
   return time;

@@ -130,6 +130,21 @@ test('Settings shows the terms and whom to call, and signing out ends the sign-i
   await expect(me.checkbox('I agree')).toBeVisible();
 });
 
+test('whoever registers next on the same phone is shown the terms', async ({
+  page,
+  openApp,
+  sandbox,
+}) => {
+  const me = resident(await openApp());
+  await me.register(sandbox);
+  await me.tap(me.t.onboarding.review.goHome, 'Settings', 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(me.checkbox('I agree')).toBeVisible();
+  await expect.poll(() => plainStorage(page)).toMatch(/termsVersion\W+null/);
+  await page.reload();
+  await expect(me.checkbox('I agree')).toBeVisible();
+});
+
 test('deleting needs a zero balance, and consent to give up coupons', async ({
   openApp,
   sandbox,

@@ -20,14 +20,20 @@ export const en: RefusalWordings = {
     balance: ({ limit = 0, remaining = 0 }) =>
       say(
         `That would take your balance over ${yen(limit)}`,
-        `You can add up to ${yen(remaining)} more.`,
+        remaining > 0 ? `You can add up to ${yen(remaining)} more.` : 'Spend some of it first.',
       ),
     daily_transfer: ({ limit = 0, remaining = 0 }) =>
-      say(`You can send up to ${yen(limit)} a day`, `${yen(remaining)} of that is left today.`),
+      say(
+        `You can send up to ${yen(limit)} a day`,
+        remaining > 0 ? `${yen(remaining)} of that is left today.` : 'You can send again tomorrow.',
+      ),
     recipient_balance: () =>
       say("Their wallet can't take this amount", 'Send less, or ask them to make room first.'),
     coupon_per_user: ({ limit = 0, remaining = 0 }) =>
-      say(`The limit is ${limit} per person`, `You can buy ${remaining} more.`),
+      say(
+        `The limit is ${limit} per person`,
+        remaining > 0 ? `You can buy ${remaining} more.` : 'You have already bought that many.',
+      ),
     otherwise: () => say('That is over a limit', 'Try a smaller amount.'),
   },
   NOT_ON_SALE: {
@@ -65,7 +71,12 @@ export const en: RefusalWordings = {
   NOT_FOUND: () => say('That could not be found', 'Go back, then try again.'),
   INVALID_CODE: {
     wrong: ({ triesLeft = 0 }) =>
-      say('That code is wrong', `Tries left: ${triesLeft}. You can also ask for a new code.`),
+      say(
+        'That code is wrong',
+        triesLeft > 0
+          ? `Tries left: ${triesLeft}. You can also ask for a new code.`
+          : 'Ask for a new code.',
+      ),
     expired: () => say('That code can no longer be used', 'Ask for a new code.'),
     otherwise: () => say('That code is wrong or has expired', 'Ask for a new code.'),
   },
@@ -92,7 +103,7 @@ export const en: RefusalWordings = {
   COUPON_UNAVAILABLE: ({ remaining = 0 }) =>
     say(
       "That much coupon value can't be used here",
-      `You can use up to ${yen(remaining)} in coupons.`,
+      remaining > 0 ? `You can use up to ${yen(remaining)} in coupons.` : 'Pay without coupons.',
     ),
   ALREADY_REFUNDED: () => say('This payment was already refunded', 'You can see it in History.'),
   ACCOUNT_NOT_SETTLED: {

@@ -14,13 +14,26 @@ export const ja: RefusalWordings = {
     single_charge: ({ limit = 0 }) =>
       say('1回のチャージの上限を超えています', `1回にチャージできるのは${yen(limit)}までです。`),
     balance: ({ limit = 0, remaining = 0 }) =>
-      say(`残高の上限（${yen(limit)}）を超えます`, `あと${yen(remaining)}までチャージできます。`),
+      say(
+        `残高の上限（${yen(limit)}）を超えます`,
+        remaining > 0
+          ? `あと${yen(remaining)}までチャージできます。`
+          : '残高をお使いになってから、チャージしてください。',
+      ),
     daily_transfer: ({ limit = 0, remaining = 0 }) =>
-      say(`1日に送れるのは${yen(limit)}までです`, `本日はあと${yen(remaining)}まで送れます。`),
+      say(
+        `1日に送れるのは${yen(limit)}までです`,
+        remaining > 0
+          ? `本日はあと${yen(remaining)}まで送れます。`
+          : '本日はこれ以上送れません。明日以降にお試しください。',
+      ),
     recipient_balance: () =>
       say('相手の方の残高が上限を超えます', '金額を減らすか、相手の方にご相談ください。'),
     coupon_per_user: ({ limit = 0, remaining = 0 }) =>
-      say(`ご購入はお一人${limit}口までです`, `あと${remaining}口ご購入いただけます。`),
+      say(
+        `ご購入はお一人${limit}口までです`,
+        remaining > 0 ? `あと${remaining}口ご購入いただけます。` : 'すでに上限までご購入済みです。',
+      ),
     otherwise: () => say('上限を超えています', '金額を減らしてお試しください。'),
   },
   NOT_ON_SALE: {
@@ -56,7 +69,9 @@ export const ja: RefusalWordings = {
     wrong: ({ triesLeft = 0 }) =>
       say(
         '確認コードが違います',
-        `あと${triesLeft}回入力できます。新しいコードを受け取ることもできます。`,
+        triesLeft > 0
+          ? `あと${triesLeft}回入力できます。新しいコードを受け取ることもできます。`
+          : '新しいコードを受け取ってください。',
       ),
     expired: () => say('この確認コードはもう使えません', '新しいコードを受け取ってください。'),
     otherwise: () => say('確認コードが違うか、期限切れです', '新しいコードを受け取ってください。'),
@@ -84,7 +99,9 @@ export const ja: RefusalWordings = {
   COUPON_UNAVAILABLE: ({ remaining = 0 }) =>
     say(
       'その金額のクーポンは、このお店では使えません',
-      `使えるクーポンは${yen(remaining)}までです。`,
+      remaining > 0
+        ? `使えるクーポンは${yen(remaining)}までです。`
+        : 'クーポンを使わずにお支払いください。',
     ),
   ALREADY_REFUNDED: () => say('このお支払いは返金済みです', '履歴でご確認いただけます。'),
   ACCOUNT_NOT_SETTLED: {
