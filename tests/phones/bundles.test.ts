@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import {
   bundleForPhone,
   bundledServerUrl,
+  hasHermesc,
   phonePlatforms,
   runReactNative,
 } from '../support/phoneBundle';
@@ -21,7 +22,7 @@ describe.each(phonePlatforms)('the %s release bundle', (platform) => {
     packages = [...new Set(bundle.sources.map(packageOf))].filter(Boolean);
   }, 300_000);
 
-  test('compiles to at most 4.5 MB of Hermes bytecode', () => {
+  test.runIf(hasHermesc)('compiles to at most 4.5 MB of Hermes bytecode', () => {
     expect(bundle.sources).toContain('src/core/App.tsx');
     expect(bundle.bytecodeBytes).toBeLessThanOrEqual(4_500_000);
   });

@@ -7,7 +7,8 @@ import { promisify } from 'node:util';
 export const phonePlatforms = ['ios', 'android'] as const;
 
 export interface PhoneBundle {
-  bytecodeBytes: number;
+  /** Undefined where there is no compiler. */
+  bytecodeBytes?: number;
   code: string;
   /** The bundled files, relative to the project. */
   sources: string[];
@@ -22,6 +23,9 @@ const hermesc = path.join(
   'node_modules/hermes-compiler/hermesc',
   process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
 );
+
+/** Hermes ships no compiler for Linux on Arm. */
+export const hasHermesc = process.platform === 'darwin' || process.arch === 'x64';
 
 export async function runReactNative(...args: string[]): Promise<string> {
   const { stdout } = await run(process.execPath, ['node_modules/react-native/cli.js', ...args], {
@@ -50,18 +54,19 @@ export async function bundleForPhone(
       `--bundle-output=${script}`,
       `--sourcemap-output=${sourceMap}`,
     );
-    await run(hermesc, [
-      '-emit-binary',
-      '-O',
-      '-w',
-      '-output-source-map',
-      '-out',
-      bytecode,
-      script,
-    ]);
+    if (hasHermesc)
+      await run(hermesc, [
+        '-emit-binary',
+        '-O',
+        '-w',
+        '-output-source-map',
+        '-out',
+        bytecode,
+        script,
+      ]);
     const { sources } = JSON.parse(await readFile(sourceMap, 'utf8')) as { sources: string[] };
     return {
-      bytecodeBytes: (await stat(bytecode)).size,
+      bytecodeBytes: hasHermesc ? (await stat(bytecode)).size : undefined,
       code: await readFile(script, 'utf8'),
       sources: sources.map((source) => path.relative(root, source)),
     };
