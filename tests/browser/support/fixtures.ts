@@ -36,8 +36,8 @@ interface TestFixtures {
 
 /* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from this pattern. */
 export const test = base.extend<TestFixtures, WorkerFixtures>({
-  sandbox: async ({}, use) => {
-    const sandbox = await startSandbox({ PORT: await freePort() });
+  sandbox: async ({}, use, { parallelIndex }) => {
+    const sandbox = await startSandbox({ PORT: await freePort(parallelIndex) });
     await sandbox.endDay();
     await use(sandbox);
     await sandbox.stop();
