@@ -7,20 +7,12 @@ import { whileUncommitted } from './support/console';
 import { decideIdentity, link, refresh, signIn, signOut, signUp } from './support/onboarding';
 import { accepted, booked, verdict } from './support/replies';
 import { at, serveTwice } from './support/servers';
-import { listen } from './support/sockets';
+import { listen, listenFromNow } from './support/sockets';
 
 // Calls go to one process, and sockets to the other.
 const { sandbox, other } = await serveTwice({ ACCESS_TOKEN_SECONDS: '2' });
 const store = await sandbox.store({ name: '花のさくら' });
-const witness = await sandbox.store();
-
-/** Connects once what was announced so far has passed, so that it hears nothing of the set-up. */
-async function phoneOf({ accessToken }: { accessToken: string }) {
-  const till = await listen(other, witness.apiKey);
-  await sandbox.sql(`select announce('payments.updated', $1)`, [witness.id]);
-  await till.next('payments.updated');
-  return listen(other, accessToken);
-}
+const phoneOf = ({ accessToken }: { accessToken: string }) => listenFromNow(other, accessToken);
 
 /** Events come in order, so whatever was wrongly sent before this one has come by now. */
 async function unreadAfterAll(member: Member, phone: Awaited<ReturnType<typeof listen>>) {

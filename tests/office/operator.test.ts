@@ -1,12 +1,12 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { io } from 'socket.io-client';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { email, phone } from '#contract/fields';
 import { accountRoutes } from '#contract/routes/account';
 import { merchantRoutes } from '#contract/routes/merchant';
-import { link } from '../api/support/onboarding';
+import { link, newPhone, signIn } from '../api/support/onboarding';
 import { accepted } from '../api/support/replies';
+import { listenFromNow } from '../api/support/sockets';
 import { startSandbox, type Sandbox } from '../support/sandbox';
 import { documentedSql, fromManual, sampleMember, sampleStore } from './support/manual';
 import { buyCoupons, officeAt, pay, photo } from './support/office';
@@ -29,30 +29,17 @@ const logOf = async ({ user }) =>
     user.memberNo,
   ]);
 
-/** Gives a way to wait for an event on a socket with this token. */
+/** Gives a way to act, and then wait for an event on a socket with this token. */
 async function listen(token) {
-  const socket = io(sandbox.url, {
-    auth: { token },
-    transports: ['websocket'],
-    reconnection: false,
-  });
-  onTestFinished(() => void socket.close());
-  const heard = (event) => new Promise<any>((resolve) => socket.once(event, resolve));
-  await heard('connect');
-  return async (event, action) => (await Promise.all([heard(event), action()]))[0];
+  const socket = await listenFromNow(sandbox, token);
+  return async (event, action) => {
+    await action();
+    return event === 'disconnect' ? socket.closed() : socket.next(event);
+  };
 }
-
-async function signIn(phone, pin?) {
-  const { challengeId } = await sandbox.api.ok(accountRoutes.requestCode, { body: { phone } });
-  const body = { challengeId, code: await sandbox.latestCode(phone), pin };
-  const signedIn = await sandbox.api.ok(accountRoutes.verifyCode, { body });
-  return { ...signedIn, api: sandbox.api.as(signedIn.accessToken) };
-}
-
-const newPhone = () => `+8190${randomInt(1e7, 1e8)}`;
 
 async function applicant(kanaName) {
-  const member = await signIn(newPhone());
+  const member = await signIn(sandbox, newPhone());
   const { version } = await member.api.ok(accountRoutes.terms);
   await member.api.ok(accountRoutes.acceptTerms, { body: { version } });
   await member.api.ok(accountRoutes.setPin, { body: { pin: '482913' } });
@@ -93,7 +80,7 @@ describe("an operator's action is logged, and reaches the phone", () => {
     let issuing;
     const issue = () => (issuing = actOn(member, 'issue_temporary_pin'));
     expect((await hears('account.updated', issue)).user.mustChangePin).toBe(true);
-    expect((await signIn(member.user.phone, await issuing)).user.id).toBe(member.user.id);
+    expect((await signIn(sandbox, member.user.phone, await issuing)).user.id).toBe(member.user.id);
     expect(await logOf(member)).toEqual([
       { operator: 'sato', action: 'issue_temporary_pin', details: { reason: expect.any(String) } },
     ]);
@@ -102,11 +89,11 @@ describe("an operator's action is logged, and reaches the phone", () => {
   test('a new phone number, which signs the lost phone out even if it was tried first', async () => {
     const member = await sandbox.member(500);
     const hears = await listen(member.accessToken);
-    await signIn('+818098765432');
+    await signIn(sandbox, '+818098765432');
     await hears('disconnect', () => actOn(member, 'change_contact'));
 
     expect((await member.api.send(accountRoutes.me)).status).toBe(401);
-    expect((await signIn('+818098765432', member.pin)).user.id).toBe(member.user.id);
+    expect((await signIn(sandbox, '+818098765432', member.pin)).user.id).toBe(member.user.id);
     expect(await logOf(member)).toMatchObject([
       { details: { from: member.user.phone, to: '+818098765432' } },
     ]);

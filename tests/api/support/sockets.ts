@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';
+import type { Sandbox } from '../../support/sandbox';
 
 /** Connects as a phone or till does, but never reconnects. Rejects with the server's refusal. */
 export async function listen({ url }: { url: string }, token: unknown) {
@@ -26,4 +27,13 @@ export async function listen({ url }: { url: string }, token: unknown) {
     },
     closed: () => expect.poll(() => socket.connected).toBe(false),
   };
+}
+
+/** Connects once what was announced so far has passed, so that it hears nothing of the set-up. */
+export async function listenFromNow(server: Sandbox, token: unknown) {
+  const witness = await server.store();
+  const till = await listen(server, witness.apiKey);
+  await server.sql(`select announce('payments.updated', $1)`, [witness.id]);
+  await till.next('payments.updated');
+  return listen(server, token);
 }
